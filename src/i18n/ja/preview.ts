@@ -1,0 +1,4 @@
+import type { preview as source } from '../en/preview';
+import type { Translation } from '../Translation';
+
+export const preview: Translation<typeof source> = {};

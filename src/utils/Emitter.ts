@@ -1,0 +1,17 @@
+export type Unsubscribe = () => void;
+
+/** Synchronous publish and subscribe for one kind of value. */
+export class Emitter<Value> {
+  private readonly listeners = new Set<(value: Value) => void>();
+
+  readonly subscribe = (listener: (value: Value) => void): Unsubscribe => {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  };
+
+  emit(value: Value): void {
+    for (const listener of [...this.listeners]) listener(value);
+  }
+}
