@@ -1,0 +1,16 @@
+export const ui = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clear: 'Clear',
+  close: 'Close',
+  copy: 'Copy',
+  decrease: 'Decrease {{label}}',
+  dismiss: 'Dismiss',
+  hidePassword: 'Hide password',
+  increase: 'Increase {{label}}',
+  loading: 'Loading',
+  ok: 'OK',
+  retry: 'Retry',
+  showPassword: 'Show password',
+  typeToConfirm: 'Type {{text}} to confirm',
+} as const;

@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { sizes } from './tokens';
+
+export function useWindowClass(): 'phone' | 'tablet' {
+  return useWindowDimensions().width >= sizes.tabletBreakpoint ? 'tablet' : 'phone';
+}
