@@ -15,6 +15,7 @@ import { setup } from './setup';
 import { signing } from './signing';
 import { sketch } from './sketch';
 import { terminal } from './terminal';
+import { ui } from './ui';
 import { workspace } from './workspace';
 
 export const ja = {
@@ -35,5 +36,6 @@ export const ja = {
   signing,
   sketch,
   terminal,
+  ui,
   workspace,
 };
