@@ -7,6 +7,7 @@ import 'dart:developer';
 import 'dart:math';
 import 'dart:ui';
 
+import 'package:flutter/foundation.dart';
 import 'package:flutter/gestures.dart';
 import 'package:flutter/rendering.dart';
 import 'package:flutter/widgets.dart';
@@ -30,6 +31,17 @@ RenderView get _renderView => RendererBinding.instance.renderViews.first;
 void _recordOutput(String level, String text) {
   if (_pendingOutput.length == _maxOutputCount) _pendingOutput.removeAt(0);
   _pendingOutput.add({'level': level, 'text': text});
+}
+
+void _recordFlutterError(FlutterErrorDetails details) {
+  // On the Web, a hot restart makes the previous app draw one more frame.
+  if ('${details.exception}'.contains('disposed EngineFlutterView')) return;
+  _recordOutput('error', '$details');
+}
+
+bool _recordUncaughtError(Object error, StackTrace stackTrace) {
+  _recordOutput('error', 'Unhandled exception: $error\n$stackTrace');
+  return true;
 }
 
 // `flutter attach --machine` reports neither print() nor framework exceptions.
@@ -104,11 +116,8 @@ void _startApp() {
   _addExtension('getWidgetBounds', _getWidgetBounds);
   _addExtension('injectTap', _injectTap);
   _addExtension('captureScreenshot', _captureScreenshot);
-  FlutterError.onError = (details) => _recordOutput('error', '$details');
-  PlatformDispatcher.instance.onError = (error, stackTrace) {
-    _recordOutput('error', 'Unhandled exception: $error\n$stackTrace');
-    return true;
-  };
+  FlutterError.onError = _recordFlutterError;
+  PlatformDispatcher.instance.onError = _recordUncaughtError;
 
   const Function appMain = app.main;
   if (appMain is void Function(List<String>)) {
@@ -123,6 +132,11 @@ void main() {
     _startApp,
     zoneSpecification: ZoneSpecification(
       print: (self, parent, zone, line) => _recordOutput('log', line),
+      // The Web never calls PlatformDispatcher.onError.
+      handleUncaughtError: kIsWeb
+          ? (self, parent, zone, error, stackTrace) =>
+                _recordUncaughtError(error, stackTrace)
+          : null,
     ),
   );
 }
