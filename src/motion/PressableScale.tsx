@@ -6,18 +6,25 @@ import { springs } from './springs';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const pressedOpacity = 0.75;
-const disabledOpacity = 0.4;
 
 type Props = Omit<PressableProps, 'style' | 'onPress' | 'onLongPress' | 'onPressIn' | 'onPressOut'> & {
   onPress?: () => unknown;
   onLongPress?: () => unknown;
   /** Large surfaces take a value closer to 1. */
   pressedScale?: number;
+  disabledOpacity?: number;
   style?: StyleProp<ViewStyle>;
 };
 
 /** The base of every control: scales and dims while pressed, plays a haptic, and fades when disabled. */
-export function PressableScale({ onPress, onLongPress, pressedScale = 0.96, style, ...props }: Props) {
+export function PressableScale({
+  onPress,
+  onLongPress,
+  pressedScale = 0.96,
+  disabledOpacity = 0.4,
+  style,
+  ...props
+}: Props) {
   const pressProgress = useSharedValue(0);
   const restingOpacity = props.disabled ? disabledOpacity : 1;
   const animatedStyle = useAnimatedStyle(() => ({

@@ -1,5 +1,4 @@
-import type { ReactNode, Ref } from 'react';
-import { useState, type ComponentRef } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStyles } from '@/theme/createStyles';

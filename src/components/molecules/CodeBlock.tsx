@@ -54,5 +54,5 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     overflow: 'hidden',
   },
   code: { flex: 1, padding: spacing.lg },
-  copy: { paddingTop: spacing.sm, paddingRight: spacing.sm },
+  copy: { padding: spacing.sm },
 }));

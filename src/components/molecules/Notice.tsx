@@ -65,7 +65,7 @@ export function Notice({
           )}
           {onDismiss && (
             <View style={styles.dismiss}>
-              <IconButton icon={X} size="small" label={t('dismiss')} onPress={onDismiss} />
+              <IconButton icon={X} label={t('dismiss')} onPress={onDismiss} />
             </View>
           )}
         </View>
@@ -81,5 +81,5 @@ const useStyles = createStyles(({ spacing }) => ({
   text: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   headerText: { flex: 1 },
-  dismiss: { margin: -spacing.sm, marginLeft: 0 },
+  dismiss: { margin: -14, marginLeft: -spacing.sm },
 }));

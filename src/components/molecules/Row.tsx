@@ -11,12 +11,11 @@ type Props = ComponentProps<typeof RowContent> & {
   onLongPress?: () => unknown;
   /** Controls at the end of the row. They are siblings of the pressable area. */
   trailing?: ReactNode;
-  isDisabled?: boolean;
   /** Defaults to the text that the row contains. */
   accessibilityLabel?: string;
 };
 
-export function Row({ onPress, onLongPress, trailing, isDisabled, accessibilityLabel, ...content }: Props) {
+export function Row({ onPress, onLongPress, trailing, accessibilityLabel, ...content }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -25,7 +24,8 @@ export function Row({ onPress, onLongPress, trailing, isDisabled, accessibilityL
           role={content.isSelected === undefined ? 'button' : 'radio'}
           aria-checked={content.isSelected}
           aria-label={accessibilityLabel}
-          disabled={isDisabled}
+          disabled={content.isDisabled}
+          disabledOpacity={1}
           pressedScale={0.985}
           onPress={onPress}
           onLongPress={onLongPress}

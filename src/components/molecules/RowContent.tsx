@@ -28,6 +28,8 @@ type Props = {
   /** When defined, the row is a radio button with a check mark while selected. */
   isSelected?: boolean;
   isDanger?: boolean;
+  /** Dims the icon and the title. The subtitle stays readable, because it gives the reason. */
+  isDisabled?: boolean;
   /** Non-interactive content under the title, such as a progress bar. */
   children?: ReactNode;
 };
@@ -39,6 +41,7 @@ export function RowContent({
   numberOfLines,
   icon,
   isDanger,
+  isDisabled,
   iconTone = isDanger ? 'danger' : 'neutral',
   leading,
   value,
@@ -50,9 +53,20 @@ export function RowContent({
   const styles = useStyles();
   return (
     <>
-      {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
+      {icon ? (
+        <View style={isDisabled && styles.dimmed}>
+          <IconCircle icon={icon} tone={iconTone} />
+        </View>
+      ) : (
+        leading
+      )}
       <View style={styles.text}>
-        <Text variant="bodyLarge" color={isDanger ? 'danger' : 'text'} numberOfLines={numberOfLines}>
+        <Text
+          variant="bodyLarge"
+          color={isDanger ? 'danger' : 'text'}
+          style={isDisabled && styles.dimmed}
+          numberOfLines={numberOfLines}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -75,6 +89,7 @@ export function RowContent({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
+  dimmed: { opacity: 0.4 },
   text: { flex: 1 },
   children: { marginTop: 6, gap: spacing.xs },
   value: { maxWidth: '45%' },

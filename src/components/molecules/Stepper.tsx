@@ -44,7 +44,7 @@ export function Stepper({ label, value, min, max, step = 1, onChange }: Props) {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+const useStyles = createStyles(({ sizes, spacing }) => ({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, minHeight: sizes.touchTarget },
   value: { minWidth: 34, fontVariant: ['tabular-nums'] },
 }));

@@ -21,48 +21,58 @@ export function TabBar<Value extends string>({ tabs, value, onChange, shape = 'r
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.bar, styles[shape], { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ value: tabValue, label, icon, badgeCount = 0 }) => {
-          const isSelected = tabValue === value;
-          const color = isSelected ? 'highlight' : 'textTertiary';
-          return (
-            <PressableScale
-              key={tabValue}
-              role="tab"
-              aria-selected={isSelected}
-              aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
-              onPress={() => onChange(tabValue)}
-              style={styles.tab}
-            >
-              <View>
-                <Icon icon={icon} size={24} color={color} />
-                {badgeCount > 0 && (
-                  <View style={styles.badgeAnchor}>
-                    <Text
-                      variant="label"
-                      color="onPrimary"
-                      align="center"
-                      allowFontScaling={false}
-                      style={styles.badge}
-                    >
-                      {badgeCount > maxBadgeCount ? `${maxBadgeCount}+` : badgeCount}
-                    </Text>
-                  </View>
-                )}
-              </View>
-              <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
-                {label}
-              </Text>
-            </PressableScale>
-          );
-        })}
+    <View style={styles.backdrop}>
+      <View style={[styles.bar, styles[shape], { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {tabs.map(({ value: tabValue, label, icon, badgeCount = 0 }) => {
+            const isSelected = tabValue === value;
+            const color = isSelected ? 'highlight' : 'textTertiary';
+            return (
+              <PressableScale
+                key={tabValue}
+                role="tab"
+                aria-selected={isSelected}
+                aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
+                onPress={() => onChange(tabValue)}
+                style={styles.tab}
+              >
+                <View>
+                  <Icon icon={icon} size={24} color={color} />
+                  {badgeCount > 0 && (
+                    <View style={styles.badgeAnchor}>
+                      <Text
+                        variant="label"
+                        color="onPrimary"
+                        align="center"
+                        allowFontScaling={false}
+                        style={styles.badge}
+                      >
+                        {badgeCount > maxBadgeCount ? `${maxBadgeCount}+` : badgeCount}
+                      </Text>
+                    </View>
+                  )}
+                </View>
+                <Text
+                  variant="label"
+                  color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  style={styles.label}
+                >
+                  {label}
+                </Text>
+              </PressableScale>
+            );
+          })}
+        </View>
       </View>
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+  // Fills the area outside the rounded corners.
+  backdrop: { backgroundColor: colors.background },
   bar: {
     alignItems: 'center',
     borderTopWidth: 1,

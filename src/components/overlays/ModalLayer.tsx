@@ -38,7 +38,7 @@ export function ModalLayer({ label, onRequestClose, onBackdropPress, children }:
       {/* An Android modal is outside the app's root view, so gestures need a root of their own. */}
       <GestureHandlerRootView style={styles.root}>
         <FadeIn offset={0} style={[StyleSheet.absoluteFill, styles.backdrop]}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onBackdropPress} style={styles.root} />
+          <Pressable aria-hidden tabIndex={-1} onPress={onBackdropPress} style={styles.pressArea} />
         </FadeIn>
         {children}
         <ToastHost layerId={layerId} />
@@ -49,5 +49,7 @@ export function ModalLayer({ label, onRequestClose, onBackdropPress, children }:
 
 const useStyles = createStyles(({ colors }) => ({
   root: { flex: 1 },
+  // The window focuses its first child on opening, which would outline the whole screen.
+  pressArea: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   backdrop: { backgroundColor: colors.scrim },
 }));

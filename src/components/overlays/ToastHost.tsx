@@ -9,6 +9,7 @@ import { IconCircle } from '@/components/atoms/IconCircle';
 import { Text } from '@/components/atoms/Text';
 import { FadeIn } from '@/motion/FadeIn';
 import { createStyles } from '@/theme/createStyles';
+import { spacing } from '@/theme/tokens';
 
 import { useOverlayStore } from './overlayStore';
 
@@ -39,6 +40,12 @@ export function ToastHost({ layerId }: Props) {
   if (!toast) return null;
   const { tone, icon, message, action } = toast;
 
+  // Over a sheet or dialog, only the top of the window is free.
+  const isInModal = layerId !== undefined;
+  const position = isInModal
+    ? { top: insets.top + spacing.md }
+    : { bottom: insets.bottom + bottomBarClearance };
+
   function runAction() {
     store.setState({ toast: null });
     action?.onPress();
@@ -46,8 +53,9 @@ export function ToastHost({ layerId }: Props) {
 
   return (
     <KeyboardStickyView
+      enabled={!isInModal}
       pointerEvents={action ? 'box-none' : 'none'}
-      style={[styles.anchor, { bottom: insets.bottom + bottomBarClearance }]}
+      style={[styles.anchor, position]}
     >
       <FadeIn key={message} style={styles.toast}>
         <IconCircle icon={icon} tone={tone} size={34} />
@@ -62,7 +70,7 @@ export function ToastHost({ layerId }: Props) {
   );
 }
 
-const useStyles = createStyles(({ colors, radii, sizes, spacing }) => ({
+const useStyles = createStyles(({ colors, radii, sizes }) => ({
   anchor: {
     position: 'absolute',
     left: spacing.screen,
