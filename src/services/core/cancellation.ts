@@ -1,0 +1,12 @@
+import { isPlatformError } from '@/platform/PlatformError';
+
+import { CommonError } from './AppError';
+
+/** React Native's AbortSignal has no `throwIfAborted`. */
+export function throwIfCancelled(signal: AbortSignal | undefined): void {
+  if (signal?.aborted) throw new CommonError('cancelled', 'The operation was aborted through its signal');
+}
+
+export function isCancellation(error: unknown): boolean {
+  return (error instanceof CommonError && error.code === 'cancelled') || isPlatformError(error, 'cancelled');
+}

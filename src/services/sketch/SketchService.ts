@@ -1,0 +1,8 @@
+// SKELETON: the owner replaces this file and keeps these signatures working.
+import type { CoreServices } from '../core/CoreServices';
+
+interface Dependencies extends CoreServices {}
+
+export class SketchService {
+  constructor(readonly dependencies: Dependencies) {}
+}
