@@ -11,7 +11,7 @@ import 'package:flutter/foundation.dart';
 import 'package:flutter/gestures.dart';
 import 'package:flutter/rendering.dart';
 import 'package:flutter/widgets.dart';
-import 'package:{{projectName}}/main.dart' as app;
+import '{{entryUri}}' as app;
 
 import 'widget_collector.dart';
 
@@ -22,6 +22,7 @@ const _maxOutputCount = 200;
 const _maxScreenshotPixelRatio = 2.0;
 
 final _pendingOutput = <_Result>[];
+int _lastOutputId = 0;
 
 // Starts above the ids of real pointers.
 int _nextPointerId = 1 << 30;
@@ -30,7 +31,9 @@ RenderView get _renderView => RendererBinding.instance.renderViews.first;
 
 void _recordOutput(String level, String text) {
   if (_pendingOutput.length == _maxOutputCount) _pendingOutput.removeAt(0);
-  _pendingOutput.add({'level': level, 'text': text});
+  // Ids come from the clock, so that they keep increasing across hot restarts.
+  _lastOutputId = max(_lastOutputId + 1, DateTime.now().microsecondsSinceEpoch);
+  _pendingOutput.add({'id': _lastOutputId, 'level': level, 'text': text});
 }
 
 void _recordFlutterError(FlutterErrorDetails details) {
@@ -46,9 +49,9 @@ bool _recordUncaughtError(Object error, StackTrace stackTrace) {
 
 // `flutter attach --machine` reports neither print() nor framework exceptions.
 _Result _readOutput(_Parameters parameters) {
-  final entries = List.of(_pendingOutput);
-  _pendingOutput.clear();
-  return {'entries': entries};
+  final afterId = int.parse(parameters['afterId']!);
+  _pendingOutput.removeWhere((entry) => (entry['id']! as int) <= afterId);
+  return {'entries': _pendingOutput};
 }
 
 _Result _getWidgetBounds(_Parameters parameters) {

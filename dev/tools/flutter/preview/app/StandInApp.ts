@@ -11,7 +11,7 @@ const STATEMENT_PATTERN =
 export class StandInApp {
   viewSize: Size = { width: 400, height: 600 };
   private state: Record<string, number>;
-  private readonly pendingOutput: { level: 'log' | 'error'; text: string }[] = [];
+  private readonly output: { id: number; level: 'log' | 'error'; text: string }[] = [];
 
   constructor(private program: Program) {
     this.state = { ...program.initialState };
@@ -33,7 +33,7 @@ export class StandInApp {
   async callExtension(name: string, params: Record<string, string>): Promise<object> {
     switch (name) {
       case 'ext.pipit.readOutput':
-        return { entries: this.pendingOutput.splice(0) };
+        return { entries: this.output.slice(Number(params.afterId)) };
       case 'ext.pipit.getWidgetBounds':
         return { ...this.viewSize, widgets: this.listWidgets() };
       case 'ext.pipit.injectTap':
@@ -68,7 +68,7 @@ export class StandInApp {
         const step = { '++': 1, '--': -1 }[operator] ?? Number(operator.slice(2));
         this.state[field] = (this.state[field] ?? 0) + step;
       }
-      if (printed) this.pendingOutput.push({ level: 'log', text: evaluateString(printed, this.state) });
+      if (printed) this.recordOutput('log', evaluateString(printed, this.state));
       if (thrown) {
         const text = [
           '══╡ EXCEPTION CAUGHT BY GESTURE ╞════════════════════════════════',
@@ -78,10 +78,14 @@ export class StandInApp {
           'When the exception was thrown, this was the stack:',
           `#0      onPressed (lib/main.dart:${widget.lineNumber}:${widget.columnNumber})`,
         ].join('\n');
-        this.pendingOutput.push({ level: 'error', text });
+        this.recordOutput('error', text);
         return;
       }
     }
+  }
+
+  private recordOutput(level: 'log' | 'error', text: string): void {
+    this.output.push({ id: this.output.length + 1, level, text });
   }
 
   private layout(): WidgetBox[] {

@@ -1,0 +1,44 @@
+import { createStore } from 'zustand/vanilla';
+
+import { type DartPackage, findSourceLocations, type SourceLocation } from './sourceLocations';
+
+const MAX_ENTRY_COUNT = 500;
+const MAX_TEXT_LENGTH = 10_000;
+
+export interface ConsoleMessage {
+  level: 'log' | 'error';
+  text: string;
+}
+
+export interface ConsoleEntry extends ConsoleMessage {
+  id: number;
+  /** How many times in a row the message occurred. */
+  repeatCount: number;
+  locations: SourceLocation[];
+}
+
+/** The latest output and exceptions of the previewed app, oldest first. */
+export class PreviewConsole {
+  readonly store = createStore<{ entries: ConsoleEntry[] }>(() => ({ entries: [] }));
+  private nextEntryId = 1;
+
+  appendMessages(messages: ConsoleMessage[], dartPackage: DartPackage): void {
+    if (messages.length === 0) return;
+    const entries = [...this.store.getState().entries];
+    for (const { level, text: fullText } of messages) {
+      const text = fullText.trimEnd().slice(0, MAX_TEXT_LENGTH);
+      const lastEntry = entries.at(-1);
+      if (lastEntry?.level === level && lastEntry.text === text) {
+        entries[entries.length - 1] = { ...lastEntry, repeatCount: lastEntry.repeatCount + 1 };
+      } else {
+        const locations = findSourceLocations(text, dartPackage);
+        entries.push({ id: this.nextEntryId++, level, text, repeatCount: 1, locations });
+      }
+    }
+    this.store.setState({ entries: entries.slice(-MAX_ENTRY_COUNT) });
+  }
+
+  clear(): void {
+    this.store.setState({ entries: [] });
+  }
+}
