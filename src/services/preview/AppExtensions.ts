@@ -42,6 +42,10 @@ export class AppExtensions {
   }
 
   private callExtension(name: string, params: Record<string, string>, timeoutMs = REQUEST_TIMEOUT_MS) {
-    return this.client.sendRequest('app.callServiceExtension', { methodName: `ext.pipit.${name}`, params }, timeoutMs);
+    return this.client.sendRequest(
+      'app.callServiceExtension',
+      { methodName: `ext.pipit.${name}`, params },
+      timeoutMs,
+    );
   }
 }

@@ -77,7 +77,8 @@ export class MachineClient {
 
   async sendRequest(method: string, params: object, timeoutMs: number): Promise<unknown> {
     const { process: handle } = this;
-    if (!handle) throw new PreviewError('processExited', `flutter is not running, so ${method} cannot be sent`);
+    if (!handle)
+      throw new PreviewError('processExited', `flutter is not running, so ${method} cannot be sent`);
     const id = this.nextRequestId++;
     const response = new Promise((resolve, reject) => this.pendingRequests.set(id, { resolve, reject }));
     const timer = setTimeout(() => {
@@ -111,7 +112,8 @@ export class MachineClient {
     }
     const request = this.pendingRequests.get(message.id);
     if (message.error === undefined) request?.resolve(message.result);
-    else request?.reject(new PreviewError('requestFailed', `flutter answered ${JSON.stringify(message.error)}`));
+    else
+      request?.reject(new PreviewError('requestFailed', `flutter answered ${JSON.stringify(message.error)}`));
   }
 
   private appendText(line: string): void {

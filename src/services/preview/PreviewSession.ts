@@ -82,7 +82,10 @@ export class PreviewSession {
 
   /** Requests that arrive while a reload is under way merge into one more. */
   requestReload(isFullRestart: boolean): Promise<ReloadOutcome> {
-    this.queuedReload ??= { isFullRestart, outcome: this.reloadMutex.runExclusive(() => this.runQueuedReload()) };
+    this.queuedReload ??= {
+      isFullRestart,
+      outcome: this.reloadMutex.runExclusive(() => this.runQueuedReload()),
+    };
     this.queuedReload.isFullRestart ||= isFullRestart;
     return this.queuedReload.outcome;
   }
@@ -117,7 +120,15 @@ export class PreviewSession {
       if (event === 'app.progress' && typeof message === 'string') this.setStep(this.step, message);
     });
     const onStep = (step: StartStep) => this.setStep(step);
-    const context = { platform, processes, client, appDirectory: project.appDirectory, dartDefines, signal, onStep };
+    const context = {
+      platform,
+      processes,
+      client,
+      appDirectory: project.appDirectory,
+      dartDefines,
+      signal,
+      onStep,
+    };
     if (target === 'web') {
       this.setState({ webUrl: await launchWeb(context) });
     } else {
@@ -142,7 +153,8 @@ export class PreviewSession {
     const lastLine = this.client.takeText().trim().split('\n').at(-1) ?? '';
     void this.stop({ phase: 'crashed', reason: lastLine });
     // An engine that failed to start or has crashed may refuse to stop, and is gone either way.
-    if (this.target === 'engine') await Promise.allSettled([this.dependencies.platform.previewEngine.stopEngine()]);
+    if (this.target === 'engine')
+      await Promise.allSettled([this.dependencies.platform.previewEngine.stopEngine()]);
   }
 
   private async pollOutput(): Promise<void> {

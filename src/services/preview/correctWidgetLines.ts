@@ -8,7 +8,9 @@ function correctLine(widget: PreviewWidget, sourceLines: string[]): PreviewWidge
   if (sourceLines[lineNumber - 1]?.includes(className)) return widget;
 
   // A constructor's declaration has `{`, `this.` or `super.` after its parenthesis; a call does not.
-  const callPattern = new RegExp(`(?<!\\w)${escapeRegExp(className)}(<.*>)?(\\.\\w+)?\\((?!\\{|this\\.|super\\.)`);
+  const callPattern = new RegExp(
+    `(?<!\\w)${escapeRegExp(className)}(<.*>)?(\\.\\w+)?\\((?!\\{|this\\.|super\\.)`,
+  );
   const [nearestLineNumber] = sourceLines
     .flatMap((line, index) => (callPattern.test(line) ? [index + 1] : []))
     .sort((first, second) => Math.abs(first - lineNumber) - Math.abs(second - lineNumber));
@@ -26,6 +28,8 @@ export async function correctWidgetLines(
 ): Promise<PreviewWidget[]> {
   const linesByPath = new Map<string, string[]>();
   const paths = new Set(widgets.map(({ location }) => location.path));
-  await Promise.all([...paths].map(async (path) => linesByPath.set(path, (await readSource(path))?.split('\n') ?? [])));
+  await Promise.all(
+    [...paths].map(async (path) => linesByPath.set(path, (await readSource(path))?.split('\n') ?? [])),
+  );
   return widgets.map((widget) => correctLine(widget, linesByPath.get(widget.location.path) ?? []));
 }

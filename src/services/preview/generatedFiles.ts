@@ -33,7 +33,10 @@ export async function writeEntrypoint(
 
 /** Writes the page that opens the app, and copies the fonts that it names from the SDK and from Android. */
 export async function writeWebPage({ fileSystem, bundledAssets, toolchain }: Platform, appDirectory: string) {
-  await fileSystem.writeText(join(appDirectory, WEB_PAGE_PATH), await bundledAssets.readText('preview/index.html'));
+  await fileSystem.writeText(
+    join(appDirectory, WEB_PAGE_PATH),
+    await bundledAssets.readText('preview/index.html'),
+  );
 
   const fontsDirectory = join(appDirectory, GENERATED_DIRECTORY, 'fonts');
   const fontSources = {
@@ -44,7 +47,8 @@ export async function writeWebPage({ fileSystem, bundledAssets, toolchain }: Pla
   };
   await fileSystem.remove(fontsDirectory);
   for (const [fileName, sourcePath] of Object.entries(fontSources)) {
-    if (await pathExists(fileSystem, sourcePath)) await fileSystem.copy(sourcePath, join(fontsDirectory, fileName));
+    if (await pathExists(fileSystem, sourcePath))
+      await fileSystem.copy(sourcePath, join(fontsDirectory, fileName));
   }
 }
 

@@ -2,7 +2,8 @@ import type { CompileError } from './sourceLocations';
 
 export type PreviewTarget = 'engine' | 'web';
 
-export type StartStep = 'waitingForBuild' | 'resolvingPackages' | 'compiling' | 'startingEngine' | 'connecting';
+export type StartStep =
+  'waitingForBuild' | 'resolvingPackages' | 'compiling' | 'startingEngine' | 'connecting';
 
 export type PreviewStatus =
   | { phase: 'stopped' }

@@ -21,11 +21,15 @@ interface ReloadReport {
 /** The Web reports a rejection as it does a compile error, so the output decides. */
 function classifyFailure(message: string, output: string): ReloadOutcome {
   if (`${message}\n${output}`.includes(RESTART_ADVICE)) {
-    const reason = message.startsWith('Reload rejected: ') ? message.slice('Reload rejected: '.length) : output;
+    const reason = message.startsWith('Reload rejected: ')
+      ? message.slice('Reload rejected: '.length)
+      : output;
     return { kind: 'rejected', reason: reason.replace(RESTART_ADVICE, '').trim() };
   }
   const compileErrors = parseCompileErrors(output);
-  return compileErrors.length > 0 ? { kind: 'compileError', compileErrors } : { kind: 'failed', reason: message };
+  return compileErrors.length > 0
+    ? { kind: 'compileError', compileErrors }
+    : { kind: 'failed', reason: message };
 }
 
 /** Sends one hot reload or hot restart. Every failure is an outcome. */
@@ -37,7 +41,9 @@ export async function reloadApp(
   client.takeText();
   try {
     const params = { fullRestart: isFullRestart, pause: false, reason: 'save' };
-    const { code, message } = resultSchema.parse(await client.sendRequest('app.restart', params, RELOAD_TIMEOUT_MS));
+    const { code, message } = resultSchema.parse(
+      await client.sendRequest('app.restart', params, RELOAD_TIMEOUT_MS),
+    );
     if (code !== 0) await new Promise<void>((resolve) => setTimeout(resolve, STDERR_DELAY_MS));
     const output = client.takeText();
     if (code !== 0) return { outcome: classifyFailure(message, output), output };

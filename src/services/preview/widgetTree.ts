@@ -59,7 +59,8 @@ export function listChildren(widgets: PreviewWidget[], widget: PreviewWidget): P
 export function findWidgetAt(widgets: PreviewWidget[], point: Point): PreviewWidget | null {
   let smallest: PreviewWidget | null = null;
   for (const widget of widgets) {
-    if (containsPoint(widget, point) && (!smallest || getArea(widget) <= getArea(smallest))) smallest = widget;
+    if (containsPoint(widget, point) && (!smallest || getArea(widget) <= getArea(smallest)))
+      smallest = widget;
   }
   if (!smallest) return null;
   const innermostFirst = [smallest, ...listAncestors(widgets, smallest).reverse()];

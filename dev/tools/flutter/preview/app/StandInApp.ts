@@ -1,3 +1,5 @@
+import { renderAsync } from '@resvg/resvg-js';
+
 import type { Program } from './compileProgram';
 import { UNSUPPORTED_TYPE } from './compileProgram';
 import type { Size, WidgetBox } from './layoutWidgets';
@@ -5,7 +7,7 @@ import { evaluateString, layoutWidgets } from './layoutWidgets';
 import { renderSvg } from './renderSvg';
 
 const STATEMENT_PATTERN =
-  /(?<field>\w+)(?<operator>\+\+|--|\+=\d+)|[pP]rint\((?<printed>'[^']*')|throw(?<errorType>\w+)\((?<thrown>'[^']*')/g;
+  /(?<field>\w+)(?<operator>\+\+|--|\+=\d+)|[pP]rint\((?<printed>'[^']*')|throw(?<errorType>\w+)\((?<thrown>'[^']*')|(?<exit>exit\()/g;
 
 /** The running app: a program, its integer state, and the extensions of assets/bundled/preview/main.dart. */
 export class StandInApp {
@@ -13,7 +15,10 @@ export class StandInApp {
   private state: Record<string, number>;
   private readonly output: { id: number; level: 'log' | 'error'; text: string }[] = [];
 
-  constructor(private program: Program) {
+  constructor(
+    private program: Program,
+    private readonly onExit: () => void,
+  ) {
     this.state = { ...program.initialState };
   }
 
@@ -40,7 +45,6 @@ export class StandInApp {
         this.tap(Number(params.x), Number(params.y));
         return {};
       case 'ext.pipit.captureScreenshot': {
-        const { renderAsync } = await import('@resvg/resvg-js');
         const image = await renderAsync(this.render(), { fitTo: { mode: 'zoom', value: 2 } });
         return { ...this.viewSize, pngBase64: image.asPng().toString('base64') };
       }
@@ -63,7 +67,8 @@ export class StandInApp {
 
   private runHandler({ widget }: WidgetBox): void {
     for (const { groups = {} } of (widget.args.onPressed ?? '').matchAll(STATEMENT_PATTERN)) {
-      const { field, operator, printed, errorType, thrown } = groups;
+      const { field, operator, printed, errorType, thrown, exit } = groups;
+      if (exit) this.onExit();
       if (field && operator) {
         const step = { '++': 1, '--': -1 }[operator] ?? Number(operator.slice(2));
         this.state[field] = (this.state[field] ?? 0) + step;

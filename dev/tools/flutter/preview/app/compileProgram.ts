@@ -63,7 +63,8 @@ function compileWidgets(expression: SyntaxNode[], slot: string, scope: Scope): W
   const [first] = nodes;
   const last = nodes.at(-1);
   if (!first || !last || /^['"]/.test(first.text)) return [];
-  if (last.text === '[') return splitNodes(last.children, ',').flatMap((item) => compileWidgets(item, slot, scope));
+  if (last.text === '[')
+    return splitNodes(last.children, ',').flatMap((item) => compileWidgets(item, slot, scope));
 
   const { text: type, lineNumber, columnNumber } = first;
   const widget: WidgetNode = { type, lineNumber, columnNumber, slot, args: {}, children: [] };

@@ -64,7 +64,11 @@ function measureWidget(widget: WidgetNode, state: State): Size {
 }
 
 function centerWithin(parent: Bounds, size: Size): Bounds {
-  return { ...size, x: parent.x + (parent.width - size.width) / 2, y: parent.y + (parent.height - size.height) / 2 };
+  return {
+    ...size,
+    x: parent.x + (parent.width - size.width) / 2,
+    y: parent.y + (parent.height - size.height) / 2,
+  };
 }
 
 function layoutScaffoldChild(scaffold: WidgetNode, slot: string, { width, height }: Size): Bounds {

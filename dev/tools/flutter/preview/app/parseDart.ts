@@ -11,7 +11,9 @@ export class CompileError extends Error {
   constructor(source: string, node: SyntaxNode, reason: string) {
     const sourceLine = source.split(/\r?\n/)[node.lineNumber - 1] ?? '';
     const carets = ' '.repeat(node.columnNumber - 1) + '^'.repeat(node.text.length);
-    super(`lib/main.dart:${node.lineNumber}:${node.columnNumber}: Error: ${reason}\n${sourceLine}\n${carets}`);
+    super(
+      `lib/main.dart:${node.lineNumber}:${node.columnNumber}: Error: ${reason}\n${sourceLine}\n${carets}`,
+    );
   }
 }
 
@@ -38,7 +40,11 @@ export function parseDart(source: string): SyntaxNode[] {
   for (const token of tokenize(source)) {
     const group = openGroups.at(-1);
     if (/^['"]$/.test(token.text)) {
-      throw new CompileError(source, token, `String starting with ${token.text} must end with ${token.text}.`);
+      throw new CompileError(
+        source,
+        token,
+        `String starting with ${token.text} must end with ${token.text}.`,
+      );
     }
     if (/^[)\]}]$/.test(token.text)) {
       if (!group) throw new CompileError(source, token, `Expected a declaration, but got '${token.text}'.`);

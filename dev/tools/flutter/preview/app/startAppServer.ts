@@ -1,22 +1,19 @@
-import { once } from 'node:events';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { createServer } from 'node:http';
-import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
+import { listenOnLoopback, type LoopbackServer } from '../../../../host/listenOnLoopback';
 import type { Program } from './compileProgram';
 import { StandInApp } from './StandInApp';
 
-export type AppRequest =
+type AppRequest =
   | { method: 'resize'; width: number; height: number }
   | { method: 'tap'; x: number; y: number }
   | { method: 'load'; program: Program; keepsState: boolean }
   | { method: 'callExtension'; name: string; params: Record<string, string> };
 
-export interface AppServer {
-  url: string;
+export interface AppServer extends LoopbackServer {
   getPageCount: () => number;
-  close: () => void;
 }
 
 const PAGE = `<!doctype html><html lang="en"><meta charset="utf-8"><title>Stand-in preview</title>
@@ -44,9 +41,9 @@ async function applyRequest(app: StandInApp, request: AppRequest): Promise<unkno
   }
 }
 
-/** Serves a page that shows the app, and takes `AppRequest`s in place of the VM service. */
-export async function startAppServer(program: Program): Promise<AppServer> {
-  const app = new StandInApp(program);
+/** Serves a page that shows the app, and takes `AppRequest`s in place of the VM service. `onExit` is the app's `exit()`. */
+export async function startAppServer(program: Program, onExit: () => void): Promise<AppServer> {
+  const app = new StandInApp(program, onExit);
   const pages = new Set<ServerResponse>();
   let frame = app.render();
 
@@ -72,14 +69,7 @@ export async function startAppServer(program: Program): Promise<AppServer> {
   const server = createServer((request, response) => {
     handleRequest(request, response).catch((error: unknown) => response.writeHead(500).end(String(error)));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
-    getPageCount: () => pages.size,
-    close: () => {
-      server.close().closeAllConnections();
-    },
-  };
+  return { ...(await listenOnLoopback(server)), getPageCount: () => pages.size };
 }
 
 export async function sendAppRequest(url: string, request: AppRequest): Promise<unknown> {
