@@ -2,8 +2,6 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Button } from './Button';
 
-jest.mock('expo-haptics');
-
 async function renderPendingButton() {
   let resolvePress: (() => void) | undefined;
   const onPress = jest.fn(() => new Promise<void>((resolve) => (resolvePress = resolve)));

@@ -1,7 +1,6 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import 'react-native-gesture-handler/jestSetup';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { createI18n } from '@/i18n/createI18n';
@@ -10,13 +9,6 @@ import { OverlayProvider } from './OverlayProvider';
 import { useDialogs } from './useDialogs';
 import { useMenu } from './useMenu';
 import { useToast } from './useToast';
-
-jest.mock('expo-haptics');
-// Gesture Handler asks for the UI runtime on import, and Jest has none.
-jest.mock('react-native-worklets', () => ({
-  ...jest.requireActual<object>('react-native-worklets'),
-  getUIRuntimeHolder: undefined,
-}));
 
 const i18n = createI18n('en');
 const insets = { top: 0, right: 0, bottom: 0, left: 0 };

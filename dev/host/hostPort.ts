@@ -1,0 +1,1 @@
+export const HOST_PORT = Number(process.env.PORT ?? 8080);
