@@ -15,8 +15,7 @@ import { parseJarSigners } from './keytoolOutput';
 import type { KeyAccess } from './SigningKey';
 
 const TIMEOUT_MS = 10 * 60_000;
-/** The name that a signer gives to META-INF/<name>.SF for the alias `androiddebugkey`. */
-const DEBUG_SIGNATURE_NAME = 'ANDROIDD';
+const DEFAULT_SIGNATURE_NAME = 'CERT';
 
 export type ArtifactFormat = 'apk' | 'aab';
 
@@ -32,7 +31,9 @@ export class ArtifactSigner {
 
   async signArtifact(path: string, format: ArtifactFormat, access: KeyAccess, options: SignOptions) {
     const { tool, args } =
-      format === 'apk' ? getApkSignCommand(path, access) : getBundleSignCommand(path, access);
+      format === 'apk'
+        ? getApkSignCommand(path, access)
+        : getBundleSignCommand(path, access, await this.findSignatureName(path, options.signal));
     const result = await this.processes.runCommand({
       tool,
       args,
@@ -64,6 +65,18 @@ export class ArtifactSigner {
     if (result.exitCode !== 0) throw createToolError(tool, result, []);
     return format === 'apk' ? parseApkSigners(result.stdout) : parseJarSigners(result.stdout);
   }
+
+  /** The `<name>` of the bundle's META-INF/<name>.SF, which depends on the Android Gradle plugin's version. */
+  private async findSignatureName(path: string, signal?: AbortSignal): Promise<string> {
+    const { stdout } = await this.processes.runCommand({
+      tool: 'jarsigner',
+      args: [...JVM_OUTPUT_ARGS, '-verify', '-verbose', path],
+      workingDirectory: dirname(path),
+      timeoutMs: TIMEOUT_MS,
+      signal,
+    });
+    return / META-INF\/([^/]+)\.SF$/m.exec(stdout)?.[1] ?? DEFAULT_SIGNATURE_NAME;
+  }
 }
 
 interface Command {
@@ -83,14 +96,18 @@ function getApkSignCommand(path: string, { keystorePath, alias }: KeyAccess): Co
   };
 }
 
-function getBundleSignCommand(path: string, { keystorePath, alias }: KeyAccess): Command {
+function getBundleSignCommand(
+  path: string,
+  { keystorePath, alias }: KeyAccess,
+  signatureName: string,
+): Command {
   return {
     tool: 'jarsigner',
     args: [
       ...[...JVM_OUTPUT_ARGS, '-keystore', keystorePath],
       ...['-storepass:env', STORE_PASSWORD_VARIABLE, '-keypass:env', KEY_PASSWORD_VARIABLE],
       // jarsigner adds a second signer unless -sigfile names the existing signature.
-      ...['-sigfile', DEBUG_SIGNATURE_NAME, path, alias],
+      ...['-sigfile', signatureName, path, alias],
     ],
   };
 }
