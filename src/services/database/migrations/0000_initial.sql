@@ -10,4 +10,19 @@ CREATE TABLE `projects` (
 	`last_opened_at` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `projects_name_unique` ON `projects` (`name`);
+CREATE UNIQUE INDEX `projects_name_unique` ON `projects` (`name`);--> statement-breakpoint
+CREATE TABLE `signing_keys` (
+	`id` text PRIMARY KEY NOT NULL,
+	`alias` text NOT NULL,
+	`store_type` text NOT NULL,
+	`cert_cn` text NOT NULL,
+	`sha256` text NOT NULL,
+	`sha1` text NOT NULL,
+	`algorithm` text NOT NULL,
+	`valid_from` integer NOT NULL,
+	`valid_until` integer NOT NULL,
+	`origin` text NOT NULL,
+	`created_at` integer NOT NULL,
+	`exported_at` integer,
+	`is_complete` integer NOT NULL
+);
