@@ -1,3 +1,15 @@
+CREATE TABLE `git_credentials` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`host` text NOT NULL,
+	`secret_ref` text NOT NULL,
+	`username` text,
+	`name` text,
+	`public_key` text,
+	`fingerprint` text,
+	`created_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
