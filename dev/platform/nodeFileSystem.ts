@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, type Dirent, existsSync, lstatSync, type Stats } from 'node:fs';
 import * as fs from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { dirname, join, resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
@@ -95,7 +95,7 @@ async function readBytes(path: string, range?: ByteRange): Promise<Uint8Array> {
 
 async function replaceFile(path: string, content: string | Uint8Array): Promise<void> {
   const isExisting = existsSync(path);
-  const realPath = isExisting ? await fs.realpath(path) : path;
+  const realPath = isExisting ? await fs.realpath(path) : await followDanglingSymlink(path);
   const temporaryPath = join(dirname(realPath), `.${randomUUID()}.tmp`);
   try {
     await fs.writeFile(temporaryPath, content);
@@ -105,6 +105,10 @@ async function replaceFile(path: string, content: string | Uint8Array): Promise<
     await fs.rm(temporaryPath, { force: true });
     throw error;
   }
+}
+
+async function followDanglingSymlink(path: string): Promise<string> {
+  return (await getStat(path))?.kind === 'symlink' ? resolve(dirname(path), await fs.readlink(path)) : path;
 }
 
 async function getTotalSize(path: string): Promise<number> {
