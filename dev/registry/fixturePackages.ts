@@ -37,9 +37,14 @@ function definePlugin(name: string, version: string, description: string): Fixtu
         flutter: { plugin: { platforms: { android: { default_package: implementationName } } } },
       },
     }),
-    definePackage(implementationName, `Android implementation of the ${name} plugin.`, {
-      '2.2.0': { dependencies: FLUTTER, flutter: { plugin: { implements: name, platforms: { android } } } },
-    }),
+    definePackage(
+      implementationName,
+      `Android implementation of the ${name} plugin.`,
+      {
+        '2.2.0': { dependencies: FLUTTER, flutter: { plugin: { implements: name, platforms: { android } } } },
+      },
+      () => ({ 'android/build.gradle': '' }),
+    ),
   ];
 }
 
@@ -55,7 +60,11 @@ export const FIXTURE_PACKAGES: FixturePackage[] = [
     '1.5.0': HTTP_FIELDS,
     '1.6.0': HTTP_FIELDS,
   }),
-  definePackage('http_parser', 'Parses and serializes HTTP formats.', { '3.1.4': {}, '4.0.2': {}, '4.1.2': {} }),
+  definePackage('http_parser', 'Parses and serializes HTTP formats.', {
+    '3.1.4': {},
+    '4.0.2': {},
+    '4.1.2': {},
+  }),
   definePackage('http_legacy_adapter', 'Runs HTTP clients that were written for http_parser 3.', {
     // Cannot be resolved together with any version of http.
     '1.0.0': { dependencies: { http_parser: '^3.0.0' } },
@@ -83,10 +92,17 @@ export const FIXTURE_PACKAGES: FixturePackage[] = [
   ...definePlugin('sqflite', '2.4.2', 'SQLite for Flutter.'),
 
   definePackage('build', 'The interfaces that code generators implement.', { '4.0.3': {} }),
-  definePackage('build_runner', 'Runs the code generators of a project.', { '2.10.4': BUILDER_FIELDS }, () => ({
-    'bin/build_runner.dart': readFileSync(join(__dirname, 'build_runner.dart'), 'utf8'),
-  })),
-  definePackage('json_serializable', 'Generates code to convert to and from JSON.', { '6.11.2': BUILDER_FIELDS }),
+  definePackage(
+    'build_runner',
+    'Runs the code generators of a project.',
+    { '2.10.4': BUILDER_FIELDS },
+    () => ({
+      'bin/build_runner.dart': readFileSync(join(__dirname, 'build_runner.dart'), 'utf8'),
+    }),
+  ),
+  definePackage('json_serializable', 'Generates code to convert to and from JSON.', {
+    '6.11.2': BUILDER_FIELDS,
+  }),
   definePackage('freezed', 'Generates immutable classes and unions.', { '3.2.3': BUILDER_FIELDS }),
 ];
 

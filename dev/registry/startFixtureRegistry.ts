@@ -3,7 +3,12 @@ import { createServer, type ServerResponse } from 'node:http';
 import type { DeviceSystem } from '../device/DeviceSystem';
 import { listenOnLoopback, type LoopbackServer } from '../host/listenOnLoopback';
 import { getFixtureArchive } from './fixtureArchives';
-import { findFixturePackage, FIXTURE_PACKAGES, type FixturePackage, getFixturePubspec } from './fixturePackages';
+import {
+  findFixturePackage,
+  FIXTURE_PACKAGES,
+  type FixturePackage,
+  getFixturePubspec,
+} from './fixturePackages';
 
 const PACKAGE_ROUTE = /^\/api\/packages\/(\w+)$/;
 const ARCHIVE_ROUTE = /^\/archives\/(\w+)-(.+)\.tar\.gz$/;
@@ -16,7 +21,10 @@ export function startFixtureRegistry(system: DeviceSystem, port: number): Promis
     if (!isOnline) request.socket.destroy();
     else if (registryMode === 'serverError') sendError(response, 500);
     else if (registryMode === 'ok') {
-      routeRequest(new URL(request.url ?? '/', `http://127.0.0.1:${request.socket.localPort ?? port}`), response);
+      routeRequest(
+        new URL(request.url ?? '/', `http://127.0.0.1:${request.socket.localPort ?? port}`),
+        response,
+      );
     }
     // In timeout mode the request stays unanswered.
   });

@@ -1,25 +1,36 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
+import { getFixtureArchive } from '../registry/fixtureArchives';
+import { findFixturePackage, getFixtureFiles } from '../registry/fixturePackages';
+
 /** The hosted packages that a new project depends on. The payload bundles the real ones. */
 export const SEEDED_PACKAGES = [
-  { name: 'cupertino_icons', version: '1.0.8', files: { 'lib/cupertino_icons.dart': 'library;\n' } },
-  {
-    name: 'flutter_lints',
-    version: '6.0.0',
-    files: { 'lib/flutter.yaml': 'linter:\n  rules:\n    - avoid_print\n' },
-  },
+  { name: 'cupertino_icons', version: '1.0.8' },
+  { name: 'flutter_lints', version: '6.0.0' },
 ];
 
-/** Lets `flutter create --offline` resolve. Pub names a loopback registry's directory `localhost%58<port>`. */
-export async function seedPubCache(pubCacheDirectory: string, registryUrl: string): Promise<void> {
-  const hostDirectory = join(pubCacheDirectory, 'hosted', `localhost%58${new URL(registryUrl).port}`);
-  for (const { name, version, files } of SEEDED_PACKAGES) {
-    const pubspec = `name: ${name}\nversion: ${version}\nenvironment:\n  sdk: ^3.0.0\n`;
-    for (const [relativePath, text] of Object.entries({ ...files, 'pubspec.yaml': pubspec })) {
-      const path = join(hostDirectory, `${name}-${version}`, relativePath);
-      await mkdir(dirname(path), { recursive: true });
-      await writeFile(path, text);
+/** Puts fixture packages into the pub cache as a download would, so that pub resolves them offline. */
+export async function seedPubCache(
+  pubCacheDirectory: string,
+  registryUrl: string,
+  packages = SEEDED_PACKAGES,
+): Promise<void> {
+  // Pub's directory name for a loopback registry.
+  const host = `localhost%58${new URL(registryUrl).port}`;
+  for (const { name, version } of packages) {
+    const fixture = findFixturePackage(name);
+    if (!fixture) throw new Error(`No fixture package has name=${name}`);
+    const id = `${name}-${version}`;
+    const hashPath = join(pubCacheDirectory, 'hosted-hashes', host, `${id}.sha256`);
+    await writeFileWithParents(hashPath, getFixtureArchive(fixture, version).sha256);
+    for (const [relativePath, text] of Object.entries(getFixtureFiles(fixture, version))) {
+      await writeFileWithParents(join(pubCacheDirectory, 'hosted', host, id, relativePath), text);
     }
   }
+}
+
+async function writeFileWithParents(path: string, text: string): Promise<void> {
+  await mkdir(dirname(path), { recursive: true });
+  await writeFile(path, text);
 }

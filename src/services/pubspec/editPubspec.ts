@@ -36,8 +36,14 @@ export function setDependencyConstraint(
   name: string,
   constraint: string,
 ): string {
-  const hasDescriptor = isMap(parseYamlDocument(text).getIn([section, name]));
-  return setYamlValue(text, hasDescriptor ? [section, name, 'version'] : [section, name], constraint);
+  if (isMap(parseYamlDocument(text).getIn([section, name]))) {
+    return setYamlValue(text, [section, name, 'version'], constraint);
+  }
+  const { dependencies, devDependencies } = parsePubspec(text);
+  const siblings = section === 'dependencies' ? dependencies : devDependencies;
+  // This keeps an alphabetical list in order.
+  const previousName = siblings.filter((sibling) => sibling.name < name).at(-1)?.name;
+  return setYamlValue(text, [section, name], constraint, previousName);
 }
 
 export function removeDependency(text: string, section: DependencySection, name: string): string {

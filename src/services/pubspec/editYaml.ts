@@ -87,7 +87,10 @@ function applyEdit(text: string, path: YamlPath, edit: Edit): string {
   const editedText = edit(source, document);
   if (editedText !== null && hasSameContent(editedText, document)) return prefix + editedText;
   const field = path.join('.');
-  throw new PubspecError('unsupportedEdit', `Field ${field} cannot be edited in place`, { field, lineNumber });
+  throw new PubspecError('unsupportedEdit', `Field ${field} cannot be edited in place`, {
+    field,
+    lineNumber,
+  });
 }
 
 function hasSameContent(text: string, expectedDocument: Document): boolean {
@@ -106,7 +109,8 @@ function nestValue(path: YamlPath, value: YamlValue): YamlValue {
 }
 
 function findItemIndex(collection: Collection, key: string | number | undefined): number {
-  if (isMap(collection)) return collection.items.findIndex((pair) => isScalar(pair.key) && pair.key.source === key);
+  if (isMap(collection))
+    return collection.items.findIndex((pair) => isScalar(pair.key) && pair.key.source === key);
   return typeof key === 'number' && key < collection.items.length ? key : -1;
 }
 

@@ -61,7 +61,12 @@ export function insertBlock(text: string, offset: number, column: number, value:
     .map((line) => ' '.repeat(column) + line)
     .join(lineEnding);
   const lineEnd = getLineEnd(text, offset);
-  return spliceText(text, lineEnd, lineEnd, text[lineEnd - 1] === '\n' ? block + lineEnding : lineEnding + block);
+  return spliceText(
+    text,
+    lineEnd,
+    lineEnd,
+    text[lineEnd - 1] === '\n' ? block + lineEnding : lineEnding + block,
+  );
 }
 
 /** The items of a flow collection that holds `value`, without its brackets. */
@@ -92,5 +97,10 @@ export function replaceBlockScalar(text: string, scalar: Scalar, value: string):
     headerLine.replace(/^\S+/, `${indicator}-`),
     ...value.split('\n').map((line) => (line === '' ? line : indent + line)),
   ];
-  return spliceText(text, getStart(scalar), getStart(scalar) + source.length, lines.join(getLineEnding(text)));
+  return spliceText(
+    text,
+    getStart(scalar),
+    getStart(scalar) + source.length,
+    lines.join(getLineEnding(text)),
+  );
 }
