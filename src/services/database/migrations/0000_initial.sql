@@ -10,6 +10,24 @@ CREATE TABLE `git_credentials` (
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `cached_packages` (
+	`cache_id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`size_bytes` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `dependency_backups` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`manifest_copy` text NOT NULL,
+	`lock_copy` text,
+	`changed_manifest` text NOT NULL,
+	`version_changes` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `dependency_backups_project_id` ON `dependency_backups` (`project_id`);--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
