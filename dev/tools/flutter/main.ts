@@ -11,10 +11,13 @@ const COMMANDS: Record<string, CommandHandler> = {
   '--help': printHelp,
   '-h': printHelp,
   analyze: runAnalyze,
+  attach: async (args) => (await import('./preview/previewCommands')).runAttachCommand(args),
+  'build bundle': async (args) => (await import('./preview/previewCommands')).runBuildBundleCommand(args),
   clean: runClean,
   create: runCreate,
   doctor: runDoctor,
   pub: runPub,
+  run: async (args) => (await import('./preview/previewCommands')).runRunCommand(args),
   test: runTest,
 };
 

@@ -69,7 +69,6 @@ export const preview: Translation<typeof source> = {
     message: 'コードに影響はありません。もう一度実行してください。',
   },
   notices: {
-    compileError_one: 'コンパイルエラー',
     compileError_other: 'コンパイルエラー {{count}} 件',
     rejectedTitle: 'この変更には再起動が必要です',
     rejected: 'ホットリロードでは反映できません。再起動すると状態はリセットされます。',
@@ -89,7 +88,6 @@ export const preview: Translation<typeof source> = {
   console: {
     title: 'コンソール',
     open: 'コンソールを表示',
-    openWithErrors_one: 'コンソールを表示、エラー {{count}} 件',
     openWithErrors_other: 'コンソールを表示、エラー {{count}} 件',
     close: 'コンソールを閉じる',
     clear: 'コンソールを消去',

@@ -2,8 +2,8 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { join } from 'node:path';
-import { parseArgs } from 'node:util';
 
+import { parseFlags, ToolExit } from '../commandLine';
 import { startAppServer } from './app/startAppServer';
 import { compileProject } from './compileProject';
 import { MachineSession } from './MachineSession';
@@ -17,13 +17,12 @@ const machineOptions = {
   ...compilerOptions,
   'device-id': { type: 'string', short: 'd', default: '' },
   machine: flag,
-  'no-dds': flag,
-  'no-devtools': flag,
+  dds: flag,
+  devtools: flag,
 } as const;
 
-function reportFailure(message: string): number {
-  console.error(message);
-  return 1;
+function assertTargetExists(target: string): void {
+  if (!existsSync(target)) throw new ToolExit(`Target file "${target}" not found.`);
 }
 
 async function isCustomDevice(deviceId: string): Promise<boolean> {
@@ -35,20 +34,17 @@ async function isCustomDevice(deviceId: string): Promise<boolean> {
 
 /** `flutter build bundle`. The stand-in engine reads the program from `kernel_blob.bin`. */
 export async function runBuildBundleCommand(args: string[]): Promise<number> {
-  const { values } = parseArgs({
-    args,
-    options: {
-      ...compilerOptions,
-      debug: flag,
-      'no-pub': flag,
-      'target-platform': { type: 'string' },
-      'asset-dir': { type: 'string', default: 'build/flutter_assets' },
-    },
+  const { values } = parseFlags(args, {
+    ...compilerOptions,
+    debug: flag,
+    pub: flag,
+    'target-platform': { type: 'string' },
+    'asset-dir': { type: 'string', default: 'build/flutter_assets' },
   });
-  if (!existsSync(values.target)) return reportFailure(`Target file "${values.target}" not found.`);
+  assertTargetExists(values.target);
   const program = await compileProject();
   if (!program)
-    return reportFailure('Target kernel_snapshot_program failed: Exception\nFailed to build bundle.');
+    throw new ToolExit('Target kernel_snapshot_program failed: Exception\nFailed to build bundle.');
   await mkdir(values['asset-dir'], { recursive: true });
   await writeFile(join(values['asset-dir'], 'kernel_blob.bin'), JSON.stringify(program));
   return 0;
@@ -56,13 +52,10 @@ export async function runBuildBundleCommand(args: string[]): Promise<number> {
 
 /** `flutter attach`. It ends when the engine does. */
 export async function runAttachCommand(args: string[]): Promise<number> {
-  const { values } = parseArgs({
-    args,
-    options: { ...machineOptions, 'debug-url': { type: 'string', default: '' } },
-  });
+  const { values } = parseFlags(args, { ...machineOptions, 'debug-url': { type: 'string', default: '' } });
   const { 'device-id': deviceId, 'debug-url': url } = values;
   if (!(await isCustomDevice(deviceId))) {
-    return reportFailure(`No supported devices found with name or id matching '${deviceId}'.`);
+    throw new ToolExit(`No supported devices found with name or id matching '${deviceId}'.`);
   }
   const session = new MachineSession(deviceId, 'attach');
   const connection = await fetch(`${url}/frames`);
@@ -82,19 +75,16 @@ export async function runAttachCommand(args: string[]): Promise<number> {
 
 /** `flutter run`, for `-d web-server --machine` only. */
 export async function runRunCommand(args: string[]): Promise<number> {
-  const { values } = parseArgs({
-    args,
-    options: {
-      ...machineOptions,
-      'no-pub': flag,
-      'no-web-resources-cdn': flag,
-      'web-hostname': { type: 'string' },
-      'web-port': { type: 'string' },
-    },
+  const { values } = parseFlags(args, {
+    ...machineOptions,
+    pub: flag,
+    'web-resources-cdn': flag,
+    'web-hostname': { type: 'string' },
+    'web-port': { type: 'string' },
   });
   if (values['device-id'] !== 'web-server' || !values.machine)
-    return reportFailure('No supported devices connected.');
-  if (!existsSync(values.target)) return reportFailure(`Target file "${values.target}" not found.`);
+    throw new ToolExit('No supported devices connected.');
+  assertTargetExists(values.target);
 
   const session = new MachineSession('web-server', 'run');
   console.log(`Launching ${values.target} on Web Server in debug mode...`);
@@ -103,7 +93,7 @@ export async function runRunCommand(args: string[]): Promise<number> {
   const program = await compileProject();
   if (!program) {
     session.sendEvent('app.stop');
-    return reportFailure('Failed to compile application.');
+    throw new ToolExit('Failed to compile application.');
   }
 
   const server = await startAppServer(program, () => process.exit(1));
