@@ -10,7 +10,9 @@ import { EditorService } from '@/services/editor/EditorService';
 import { GitService } from '@/services/git/GitService';
 import { HandoffService } from '@/services/handoff/HandoffService';
 import { PreviewService } from '@/services/preview/PreviewService';
+import { ProjectArchives } from '@/services/projects/ProjectArchives';
 import { ProjectCreator } from '@/services/projects/ProjectCreator';
+import { ProjectFiles } from '@/services/projects/ProjectFiles';
 import { ProjectSearch } from '@/services/projects/ProjectSearch';
 import { ProjectService } from '@/services/projects/ProjectService';
 import { SetupService } from '@/services/setup/SetupService';
@@ -60,6 +62,8 @@ function connectServices(core: CoreServices) {
     builds,
     preview,
     projectCreator: new ProjectCreator({ ...core, projects, git }),
+    projectArchives: new ProjectArchives({ ...core, projects, editor }),
+    projectFiles: new ProjectFiles({ ...core, editor }),
     setup: new SetupService({ ...core, signing }),
     handoff: new HandoffService(core),
     terminal: new TerminalService({ ...core, projects, editor, packages, credentials }),

@@ -2,13 +2,26 @@ import { create } from 'zustand';
 
 export type WorkspacePane = 'files' | 'code' | 'preview' | 'terminal' | 'problems';
 
-const usePanesByProject = create<Partial<Record<string, WorkspacePane>>>(() => ({}));
+interface PaneSelection {
+  /** The phone's selected tab. */
+  pane: WorkspacePane;
+  /** What a tablet shows below the code. */
+  bottomPane: 'terminal' | 'problems';
+}
 
-/** The pane that the project's workspace shows on a phone, or last brought forward on a tablet. */
-export function useWorkspacePane(projectId: string): WorkspacePane {
-  return usePanesByProject((panes) => panes[projectId] ?? 'code');
+const INITIAL_SELECTION: PaneSelection = { pane: 'code', bottomPane: 'terminal' };
+
+const useSelectionsByProject = create<Partial<Record<string, PaneSelection>>>(() => ({}));
+
+export function useWorkspacePane(projectId: string): PaneSelection {
+  return useSelectionsByProject((selections) => selections[projectId] ?? INITIAL_SELECTION);
 }
 
 export function showWorkspacePane(projectId: string, pane: WorkspacePane): void {
-  usePanesByProject.setState({ [projectId]: pane });
+  useSelectionsByProject.setState((selections) => {
+    const { bottomPane } = selections[projectId] ?? INITIAL_SELECTION;
+    return {
+      [projectId]: { pane, bottomPane: pane === 'terminal' || pane === 'problems' ? pane : bottomPane },
+    };
+  });
 }

@@ -1,20 +1,33 @@
 import { useEffect } from 'react';
-import { View } from 'react-native';
 
-import { TabBar } from '@/components/molecules/TabBar';
-import { EditorPane } from '@/components/organisms/editor/EditorPane';
-import { PreviewPane } from '@/components/organisms/preview/PreviewPane';
+import { useErrorToast } from '@/components/organisms/common/useErrorToast';
+import { WorkspaceHeader } from '@/components/organisms/workspace/WorkspaceHeader';
+import { WorkspacePanes } from '@/components/organisms/workspace/WorkspacePanes';
+import { WorkspaceTabBar } from '@/components/organisms/workspace/WorkspaceTabBar';
+import { WorkspaceScreen } from '@/components/templates/WorkspaceScreen';
 import { useRouteProject } from '@/hooks/useRouteProject';
 import { useServices } from '@/hooks/useServices';
 
-export default function WorkspaceScreen() {
+export default function WorkspaceRoute() {
   const project = useRouteProject();
-  const { editor } = useServices();
-  useEffect(() => void editor.openProject(project), [editor, project]);
+  const { projects, editor } = useServices();
+  const showError = useErrorToast();
+  const projectId = project.id;
+
+  useEffect(() => {
+    async function openProject() {
+      await editor.openProject(await projects.getProject(projectId));
+      await projects.markOpened(projectId);
+    }
+    openProject().catch(showError);
+  }, [editor, projects, projectId, showError]);
+
   return (
-    <View style={{ flex: 1 }}>
-      <EditorPane project={project} isVisible />
-      <PreviewPane project={project} isVisible placement="split" />
-    </View>
+    <WorkspaceScreen
+      header={<WorkspaceHeader project={project} />}
+      tabBar={<WorkspaceTabBar project={project} />}
+    >
+      <WorkspacePanes key={project.rootDirectory} project={project} />
+    </WorkspaceScreen>
   );
 }

@@ -1,4 +1,66 @@
 import type { workspace as source } from '../en/workspace';
 import type { Translation } from '../Translation';
 
-export const workspace: Translation<typeof source> = {};
+export const workspace: Translation<typeof source> = {
+  panes: {
+    files: 'ファイル',
+    code: 'コード',
+    preview: 'プレビュー',
+    terminal: 'ターミナル',
+    problems: '問題',
+  },
+  build: 'ビルド',
+  branch: { changes_other: '{{branch}} · 変更 {{count}} 件', none: 'Git を設定', open: 'Git: {{summary}}' },
+  menu: {
+    open: 'プロジェクトのメニュー',
+    git: 'Git',
+    dependencies: '依存パッケージ',
+    manifest: 'マニフェスト',
+    sketch: '画面スケッチ',
+    builds: 'ビルド履歴',
+    agent: 'エージェント接続',
+    exportZip: 'zip で書き出す',
+  },
+  toggle: {
+    isFilesPaneOpen: 'ファイルの表示を切り替え',
+    isBottomPaneOpen: 'ターミナルと問題の表示を切り替え',
+    isPreviewPaneOpen: 'プレビューの表示を切り替え',
+  },
+  resize: {
+    filesPaneWidth: 'ファイルの幅',
+    previewPaneWidth: 'プレビューの幅',
+    bottomPaneHeight: 'ターミナルと問題の高さ',
+    previewSplitRatio: 'プレビューの高さ',
+  },
+  files: {
+    add: 'ファイルやフォルダを追加',
+    actions: '{{name}} の操作',
+    newFile: '新しいファイル',
+    newDirectory: '新しいフォルダ',
+    addFromDevice: '端末からファイルを追加',
+    rename: '名前を変更',
+    move: '移動',
+    delete: '削除',
+    name: '名前',
+    create: '作成',
+    moveTitle: '{{name}} を移動',
+    moveHere: 'ここに移動',
+    parentDirectory: 'ひとつ上のフォルダ',
+    moved: '{{name}} を移動しました',
+    added: '{{name}} を追加しました',
+    deleteTitle: '{{name}} を削除しますか？',
+    deleteFile: 'Git に残っていなければ、元に戻せません。',
+    deleteDirectory: 'フォルダの中身もすべて削除されます。Git に残っていなければ、元に戻せません。',
+    deleted: '{{name}} を削除しました',
+    emptyTitle: 'ファイルがありません',
+  },
+  search: {
+    label: '検索',
+    scope: '検索対象',
+    names: 'ファイル名',
+    text: 'テキスト',
+    noMatches: '見つかりませんでした',
+    noMatchesHint: 'ビルド出力、バイナリ、1 MB を超えるファイルは検索されません。',
+    truncated: '最初の {{limit}} 件を表示しています',
+  },
+};

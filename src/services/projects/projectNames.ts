@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_PROJECT_NAME_LENGTH = 64;
+const MAX_PROJECT_NAME_LENGTH = 64;
 const MAX_SUFFIX_LENGTH = '_9999'.length;
 
 const toWordSet = (words: string) => new Set(words.trim().split(/\s+/));
@@ -33,7 +33,8 @@ export type NameIssue =
   | 'dependencyName'
   | 'directoryNameFormat'
   | 'organizationFormat'
-  | 'organizationKeyword';
+  | 'organizationKeyword'
+  | 'taken';
 
 const withIssue = (issue: NameIssue) => ({ error: issue, abort: true });
 
@@ -76,4 +77,14 @@ export function findAvailableName(suggestedName: string, takenNames: string[]): 
   let name = baseName;
   for (let suffix = 2; takenNames.includes(name); suffix++) name = `${baseName}_${suffix}`;
   return name;
+}
+
+/** The first thing wrong with `value` under one of the schemas above, or undefined when it is valid. */
+export function findNameIssue(
+  schema: z.ZodString,
+  value: string,
+  takenNames: string[] = [],
+): NameIssue | undefined {
+  const issue = schema.safeParse(value).error?.issues[0]?.message as NameIssue | undefined;
+  return issue ?? (takenNames.includes(value) ? 'taken' : undefined);
 }

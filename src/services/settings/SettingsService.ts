@@ -15,6 +15,9 @@ const settingsSchema = z.object({
   fontSize: z.int().min(FONT_SIZE_RANGE.min).max(FONT_SIZE_RANGE.max).catch(13),
   isWordWrapEnabled: z.boolean().catch(false),
   previewPlacement: z.enum(['split', 'tab']).catch('split'),
+  isFilesPaneOpen: z.boolean().catch(true),
+  isPreviewPaneOpen: z.boolean().catch(true),
+  isBottomPaneOpen: z.boolean().catch(true),
   /** Sizes in dp of the tablet workspace's panes. */
   filesPaneWidth: z.number().positive().catch(260),
   previewPaneWidth: z.number().positive().catch(380),
