@@ -44,7 +44,7 @@ function connectServices(core: CoreServices) {
   const credentials = new CredentialService(core);
   const git = new GitService({ ...core, projects, editor, credentials });
   const signing = new SigningService({ ...core, projects });
-  const components = new ComponentService(core);
+  const components = new ComponentService({ ...core, packages });
   const builds = new BuildService({ ...core, projects, editor, analysis, packages, git, signing });
   const preview = new PreviewService({ ...core, projects, editor, packages, components, builds });
 
