@@ -24,7 +24,9 @@ async function startServer(options: TcpServerOptions): Promise<TcpServer> {
       if (sockets.delete(socket)) options.onClose(connectionId);
     };
     sockets.add(socket);
-    socket.on('data', (data) => options.onData(connectionId, Buffer.from(data)));
+    socket.on('data', (data) =>
+      options.onData(connectionId, typeof data === 'string' ? Buffer.from(data) : data),
+    );
     socket.on('error', reportClose);
     socket.on('close', reportClose);
     options.onConnection(connectionId, createConnection(socket));

@@ -6,7 +6,7 @@ type MockModule<Module> = {
     : Module[Name];
 };
 
-export type MockNativeModules = { [Name in keyof NativeModules]: MockModule<NativeModules[Name]> };
+type MockNativeModules = { [Name in keyof NativeModules]: MockModule<NativeModules[Name]> };
 
 const mockAsyncFunction = <Result, Args extends unknown[]>() =>
   jest.fn<Promise<Result>, Args>(() => Promise.resolve(undefined as Result));
