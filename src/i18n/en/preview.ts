@@ -1,3 +1,5 @@
+import type { PreviewErrorCode } from '@/services/preview/PreviewError';
+
 export const preview = {
   notificationTitle: 'Previewing {{name}}',
   run: 'Run',
@@ -13,9 +15,9 @@ export const preview = {
   openSettings: 'Open Settings',
   buildDebug: 'Debug build',
   options: 'Preview options',
+  statusAndOptions: '{{status}}. Preview options',
   showInTab: 'Show in its own tab',
   showBelowCode: 'Show below the code',
-  switchNote: 'Starts the app again',
   webPage: 'Web preview',
   openLocation: 'Open {{location}}',
   status: {
@@ -83,14 +85,14 @@ export const preview = {
   console: {
     title: 'Console',
     open: 'Show console',
-    openWithErrors_one: 'Show console, {{count}} error',
-    openWithErrors_other: 'Show console, {{count}} errors',
     close: 'Close console',
     clear: 'Clear console',
     copy: 'Copy console',
     copied: 'Console copied',
     empty: 'What your app prints, and its exceptions, appear here.',
     error: 'Error',
+    errorCount_one: '{{count}} error',
+    errorCount_other: '{{count}} errors',
     repeatCount: '×{{count}}',
     showAll: 'Show all',
     showLess: 'Show less',
@@ -110,5 +112,5 @@ export const preview = {
     requestTimeout: 'The app is not responding. Restart it.',
     requestFailed: 'The app could not answer. Restart it.',
     processExited: 'The preview has stopped. Run it again.',
-  },
+  } satisfies Record<PreviewErrorCode, string>,
 } as const;

@@ -81,14 +81,16 @@ export class MachineClient {
       throw new PreviewError('processExited', `flutter is not running, so ${method} cannot be sent`);
     const id = this.nextRequestId++;
     const response = new Promise((resolve, reject) => this.pendingRequests.set(id, { resolve, reject }));
-    const timer = setTimeout(() => {
-      const error = new PreviewError('requestTimeout', `${method} exceeded timeoutMs=${timeoutMs}`);
-      this.pendingRequests.get(id)?.reject(error);
-    }, timeoutMs);
+    // The process can exit during the write, before the response is awaited.
+    void Promise.allSettled([response]);
+    let timer: ReturnType<typeof setTimeout> | undefined;
     try {
-      const line = JSON.stringify([{ id, method, params: { appId: this.appId, ...params } }]);
-      const [result] = await Promise.all([response, handle.writeStdin(`${line}\n`)]);
-      return result;
+      await handle.writeStdin(`${JSON.stringify([{ id, method, params: { appId: this.appId, ...params } }])}\n`);
+      timer = setTimeout(() => {
+        const error = new PreviewError('requestTimeout', `${method} exceeded timeoutMs=${timeoutMs}`);
+        this.pendingRequests.get(id)?.reject(error);
+      }, timeoutMs);
+      return await response;
     } finally {
       clearTimeout(timer);
       this.pendingRequests.delete(id);

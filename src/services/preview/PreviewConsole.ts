@@ -4,6 +4,8 @@ import { type DartPackage, findSourceLocations, type SourceLocation } from './so
 
 const MAX_ENTRY_COUNT = 500;
 const MAX_TEXT_LENGTH = 10_000;
+/** The rules that Flutter draws around an exception, which wrap on a narrow screen. */
+const BANNER_PATTERN = /^══╡ | ╞═+$|^═{20,}$/gm;
 
 export interface ConsoleMessage {
   level: 'log' | 'error';
@@ -26,7 +28,7 @@ export class PreviewConsole {
     if (messages.length === 0) return;
     const entries = [...this.store.getState().entries];
     for (const { level, text: fullText } of messages) {
-      const text = fullText.trimEnd().slice(0, MAX_TEXT_LENGTH);
+      const text = fullText.slice(0, MAX_TEXT_LENGTH).replace(BANNER_PATTERN, '').trimEnd();
       const lastEntry = entries.at(-1);
       if (lastEntry?.level === level && lastEntry.text === text) {
         entries[entries.length - 1] = { ...lastEntry, repeatCount: lastEntry.repeatCount + 1 };

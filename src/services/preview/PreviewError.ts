@@ -1,6 +1,6 @@
 import { AppError, type ErrorParameters } from '../core/AppError';
 
-type PreviewErrorCode =
+export type PreviewErrorCode =
   | 'engineMissing'
   | 'engineUnsupported'
   | 'webComponentMissing'

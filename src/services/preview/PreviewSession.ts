@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { join } from 'pathe';
 
-import { getErrorText } from '../core/AppError';
 import { throwIfCancelled } from '../core/cancellation';
 import { readTextIfExists } from '../core/files';
 import type { Project } from '../projects/Project';
@@ -141,8 +140,8 @@ export class PreviewSession {
   }
 
   private reportStartFailure(error: unknown): void {
-    const output = error instanceof ToolOutputError ? error.output : getErrorText(error);
-    this.appendToConsole([{ level: 'error', text: output }]);
+    const output = error instanceof ToolOutputError ? error.output : '';
+    if (output !== '') this.appendToConsole([{ level: 'error', text: output }]);
     void this.stop({ phase: 'failed', error, compileErrors: parseCompileErrors(output) });
   }
 

@@ -1,5 +1,4 @@
 import type { BuildService } from '../build/BuildService';
-import { throwIfCancelled } from '../core/cancellation';
 import type { CoreServices } from '../core/CoreServices';
 import type { PackageService } from '../dependencies/PackageService';
 import type { EditorService } from '../editor/EditorService';
@@ -17,7 +16,9 @@ export interface PreviewDependencies extends CoreServices {
   builds: BuildService;
 }
 
-export type PreviewBlocker = 'engineUnsupported' | 'engineMissing' | 'webComponentMissing';
+const BLOCKERS = ['engineUnsupported', 'engineMissing', 'webComponentMissing'] as const;
+
+export type PreviewBlocker = (typeof BLOCKERS)[number];
 
 /** Android 11, which can show a surface of another process. */
 const MIN_ENGINE_API_LEVEL = 30;
@@ -33,6 +34,10 @@ export function findBlocker(
   return components.isInstalled('debugEngine') ? null : 'engineMissing';
 }
 
+export function isBlockerError(error: unknown): boolean {
+  return error instanceof PreviewError && BLOCKERS.some((blocker) => blocker === error.code);
+}
+
 export async function assertRunnable(
   { platform, components, projects }: PreviewDependencies,
   project: Project,
@@ -45,13 +50,9 @@ export async function assertRunnable(
 }
 
 export async function resolvePackages(packages: PackageService, project: Project, signal: AbortSignal) {
-  // A build holds the package lock until it ends, and Stop must not wait for that.
-  const result = await Promise.race([
-    packages.withPackageLock(project, () => packages.resolvePackages(project, { signal })),
-    new Promise<null>((resolve) => signal.addEventListener('abort', () => resolve(null))),
-  ]);
-  throwIfCancelled(signal);
-  if (result?.status !== 'failed') return;
+  const resolve = () => packages.resolvePackages(project, { signal });
+  const result = await packages.withPackageLock(project, resolve, signal);
+  if (result.status !== 'failed') return;
 
   const { failure } = result;
   if (failure.kind === 'missingPackage') {
