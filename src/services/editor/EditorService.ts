@@ -1,35 +1,76 @@
-// SKELETON: the owner replaces this file and keeps these signatures working.
+import type { LifecycleState } from '@/platform/system';
+
 import type { CoreServices } from '../core/CoreServices';
-import type { ProjectService } from '../projects/ProjectService';
 import type { Project } from '../projects/Project';
+import { EditorSession } from './EditorSession';
 
-interface Dependencies extends CoreServices {
-  projects: ProjectService;
-}
-
+/** The open files of every project. All paths are absolute. */
 export class EditorService {
-  constructor(readonly dependencies: Dependencies) {}
+  private readonly sessions = new Map<string, EditorSession>();
 
-  /** Opens a tab, makes it active and, with `lineNumber` (1-based), moves the cursor there. `path` is absolute. */
-  async openFile(project: Project, path: string, lineNumber?: number): Promise<void> {}
-  /** Restores the stored tabs and drafts, or opens the app's lib/main.dart the first time. The workspace calls it on mount. */
-  async openProject(project: Project): Promise<void> {}
+  constructor(private readonly core: CoreServices) {
+    core.events.subscribe('filesChanged', ({ projectId }) => this.sessions.get(projectId)?.checkFiles());
+    core.events.subscribe('projectClosing', ({ projectId }) => this.closeSession(projectId));
+    core.platform.appLifecycle.subscribe((state) => {
+      this.handleLifecycleChange(state).catch((error: unknown) => {
+        console.error(`The open files could not be updated for lifecycle state ${state}`, error);
+      });
+    });
+  }
+
+  getSession(project: Project): EditorSession {
+    const session = this.sessions.get(project.id);
+    if (session?.project.rootDirectory === project.rootDirectory) return session;
+    const newSession = new EditorSession(this.core, project);
+    this.sessions.set(project.id, newSession);
+    return newSession;
+  }
+
+  /** Restores the stored tabs and drafts, or opens the app's lib/main.dart when there are none. */
+  openProject(project: Project): Promise<void> {
+    return this.getSession(project).openInitialTabs();
+  }
+
+  /** Opens a tab, makes it active and, with `lineNumber`, moves the cursor there. Both numbers are 1-based. */
+  openFile(project: Project, path: string, lineNumber?: number, columnNumber?: number): Promise<void> {
+    return this.getSession(project).openFile(path, lineNumber, columnNumber);
+  }
+
   /** Saves every dirty buffer and stored draft. Rejects when one cannot be saved. */
-  async saveAll(project: Project): Promise<void> {}
-  /** The open buffer's text when there is one, else the file's. Line endings and BOM are as on disk. */
-  async readFile(project: Project, path: string): Promise<string> {
-    return this.dependencies.platform.fileSystem.readText(path);
+  saveAll(project: Project): Promise<void> {
+    return this.getSession(project).saveAll();
   }
+
+  /** The unsaved text when there is any, else the file's. Line endings and BOM are as on disk. */
+  readFile(project: Project, path: string): Promise<string> {
+    return this.getSession(project).readFile(path);
+  }
+
   /** Applies `transform` to what `readFile` returns, saves the result, updates an open tab and emits `fileSaved`. */
-  async editFile(project: Project, path: string, transform: (text: string) => string): Promise<void> {
-    await this.dependencies.platform.fileSystem.writeText(
-      path,
-      transform(await this.readFile(project, path)),
-    );
-    this.dependencies.events.emit('fileSaved', { projectId: project.id, path });
+  editFile(project: Project, path: string, transform: (text: string) => string): Promise<void> {
+    return this.getSession(project).editFile(path, transform);
   }
-  /** A file or directory was renamed or moved: its tabs and drafts follow. */
-  async handlePathMoved(project: Project, sourcePath: string, targetPath: string): Promise<void> {}
+
+  /** A file or directory was renamed or moved: its tabs and drafts follow. Call it before `filesChanged`. */
+  handlePathMoved(project: Project, sourcePath: string, targetPath: string): Promise<void> {
+    return this.getSession(project).moveTabs(sourcePath, targetPath);
+  }
+
   /** The user deleted a file or directory: its tabs close. */
-  async handlePathDeleted(project: Project, path: string): Promise<void> {}
+  handlePathDeleted(project: Project, path: string): Promise<void> {
+    return this.getSession(project).closeTabs(path);
+  }
+
+  private async closeSession(projectId: string): Promise<void> {
+    await this.sessions.get(projectId)?.closeSession();
+    this.sessions.delete(projectId);
+  }
+
+  /** Android has no recursive file watcher, and may kill the app at any time in the background. */
+  private async handleLifecycleChange(state: LifecycleState): Promise<void> {
+    const sessions = [...this.sessions.values()];
+    await Promise.all(
+      sessions.map((session) => (state === 'foreground' ? session.checkFiles() : session.storeTabs())),
+    );
+  }
 }

@@ -1,0 +1,11 @@
+import { basename } from 'pathe';
+
+import { AppError } from '../core/AppError';
+
+type EditorErrorCode = 'fileNotFound' | 'fileChanged' | 'analysisNotRunning' | 'fileNotEditable' | 'editOutdated';
+
+export class EditorError extends AppError<EditorErrorCode> {
+  constructor(code: EditorErrorCode, message: string, path = '') {
+    super('editor', code, message, { name: basename(path) });
+  }
+}
