@@ -1,7 +1,8 @@
-// SKELETON: the owner replaces this file and keeps these signatures working.
 import type { Project } from '@/services/projects/Project';
 
-/** Errors and warnings, for the Problems tab. The workspace calls it on mount, which starts analysis. */
+import { useAnalysis } from './useAnalysis';
+
+/** Errors and warnings, for the Problems tab. Calling it starts analysis. */
 export function useProblemCount(project: Project): number {
-  return 0;
+  return useAnalysis(project, ({ problems }) => problems.filter(({ severity }) => severity !== 'info').length);
 }

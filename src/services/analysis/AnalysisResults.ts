@@ -11,7 +11,7 @@ const PUBLISH_INTERVAL_MS = 100;
 export type StoppedStatus = 'stopped' | 'unavailable' | 'untrusted' | 'paused' | 'crashed';
 export type AnalysisStatus = StoppedStatus | 'starting' | 'analyzing' | 'ready';
 
-interface AnalysisState {
+export interface AnalysisState {
   status: AnalysisStatus;
   problems: Problem[];
   /** The end of the server's error output, while `status` is `crashed`. */

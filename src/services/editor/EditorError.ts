@@ -2,7 +2,7 @@ import { basename } from 'pathe';
 
 import { AppError } from '../core/AppError';
 
-type EditorErrorCode = 'fileNotFound' | 'fileChanged' | 'analysisNotRunning' | 'fileNotEditable' | 'editOutdated';
+export type EditorErrorCode = 'fileNotFound' | 'fileChanged' | 'analysisNotRunning' | 'fileNotEditable' | 'imageDamaged' | 'editOutdated';
 
 export class EditorError extends AppError<EditorErrorCode> {
   constructor(code: EditorErrorCode, message: string, path = '') {

@@ -14,6 +14,7 @@ const STORE_INTERVAL_MS = 400;
 
 /** One project's open files. All paths are absolute. */
 export class EditorSession {
+  readonly id: string;
   readonly store: TabSet['store'];
   private readonly tabs: TabSet;
   private readonly repository: TabRepository;
@@ -24,6 +25,7 @@ export class EditorSession {
     private readonly core: CoreServices,
     readonly project: Project,
   ) {
+    this.id = core.platform.random.createUuid();
     this.tabs = new TabSet(project.rootDirectory);
     this.store = this.tabs.store;
     this.repository = new TabRepository(core, project);

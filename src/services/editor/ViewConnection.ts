@@ -10,6 +10,8 @@ import type {
   CompletionList,
   HostMessage,
   HoverInfo,
+  SearchRequest,
+  ViewCommand,
   ViewDiagnostic,
   ViewEvent,
   ViewMessage,
@@ -43,6 +45,7 @@ export class ViewConnection {
   private transport: ((message: HostMessage) => void) | null = null;
   private isViewReady = false;
   private lastDocumentId = 0;
+  private searchRequest: SearchRequest | null = null;
   private shownDocumentId: number | null = null;
 
   constructor(
@@ -72,6 +75,15 @@ export class ViewConnection {
   /** Does nothing while the view is loading. It needs no queue, because `ready` sends the current state. */
   sendMessage(message: HostMessage): void {
     if (this.isViewReady) this.transport?.(message);
+  }
+
+  sendCommand(command: ViewCommand): void {
+    this.sendMessage({ type: 'command', command });
+  }
+
+  setSearchRequest(request: SearchRequest | null): void {
+    this.searchRequest = request;
+    this.sendMessage({ type: 'search', request });
   }
 
   async handleMessage(message: ViewMessage | ViewRequest): Promise<CompletionList | HoverInfo | null> {
@@ -110,6 +122,7 @@ export class ViewConnection {
     this.isViewReady = true;
     this.forgetReplicas();
     this.synchronizeTabs();
+    this.setSearchRequest(this.searchRequest);
     this.events.emit({ type: 'focus', hasFocus: false });
   }
 
