@@ -8,12 +8,13 @@ import { getEditorContent, replaceInEditor, saveEditor } from './support/editor'
 import { expect, test } from './support/test';
 
 test('saves an edit', async ({ app, page }) => {
-  const project = await createProjectWithFiles(await app.launchServices(), { 'lib/main.dart': "void main() {\n  print('one');\n}\n" });
+  const project = await createProjectWithFiles(await app.launchServices(), {
+    'lib/main.dart': "void main() {\n  print('one');\n}\n",
+  });
   await app.open(routes.workspace(project.id));
 
   await replaceInEditor(page, 'one', 'two');
   await expect(getEditorContent(page)).toContainText('two');
-  await page.screenshot({path: '/tmp/editor-1.png'});
   await saveEditor(page);
 
   expect(await readFile(join(project.rootDirectory, 'lib/main.dart'), 'utf8')).toContain('two');

@@ -14,7 +14,7 @@ export function getEditorTab(page: Page, name: string): Locator {
 /** Selects the next occurrence of `search` through the find bar, and leaves the focus in the code. */
 export async function selectInEditor(page: Page, search: string): Promise<void> {
   await getEditorContent(page).press('Control+f');
-  const findBar = page.getByRole('search').filter({ has: page.getByRole('checkbox') });
+  const findBar = page.getByRole('group', { name: /^(Find and replace|検索と置換)$/ });
   await findBar.getByRole('checkbox').nth(-2).click();
   await findBar.getByRole('textbox').fill(search);
   await expect(findBar.getByRole('status')).toHaveText(/^[1-9]\d*\//);

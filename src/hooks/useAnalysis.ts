@@ -7,7 +7,10 @@ import type { Project } from '@/services/projects/Project';
 import { useServices } from './useServices';
 
 /** Selects from the project's analysis, which runs while the calling component is mounted. */
-export function useAnalysis<Selected>(project: Project, select: (state: AnalysisState) => Selected): Selected {
+export function useAnalysis<Selected>(
+  project: Project,
+  select: (state: AnalysisState) => Selected,
+): Selected {
   const { analysis } = useServices();
   const session = analysis.getSession(project);
   const { isTrusted } = project;

@@ -99,8 +99,14 @@ export const editor = {
       title: 'Not UTF-8 text',
       message: 'Editing {{name}} here would damage it. Convert it to UTF-8 and open it again.',
     },
-    tooLarge: { title: 'Too large to open', message: '{{name}} is over 5 MB, the most that the editor opens.' },
-    unreadable: { title: 'Cannot read this file', message: 'Pipit could not read {{name}}. Check its permissions.' },
+    tooLarge: {
+      title: 'Too large to open',
+      message: '{{name}} is over 5 MB, the most that the editor opens.',
+    },
+    unreadable: {
+      title: 'Cannot read this file',
+      message: 'Pipit could not read {{name}}. Check its permissions.',
+    },
   },
   severities: { error: 'Error', warning: 'Warning', info: 'Hint' },
   problemCounts: {
@@ -117,13 +123,22 @@ export const editor = {
     starting: { title: 'Starting the analyzer', message: 'You can keep editing in the meantime.' },
     analyzing: { title: 'Analyzing', message: 'The first pass over a project takes the longest.' },
     ready: { title: 'No problems', message: 'The analyzer found nothing to fix.' },
-    paused: { title: 'Analysis is paused', message: 'The build needs the memory. Analysis resumes after it.' },
-    unavailable: { title: 'Analysis is unavailable', message: 'The Dart SDK was not found. Editing still works.' },
+    paused: {
+      title: 'Analysis is paused',
+      message: 'The build needs the memory. Analysis resumes after it.',
+    },
+    unavailable: {
+      title: 'Analysis is unavailable',
+      message: 'The Dart SDK was not found. Editing still works.',
+    },
     untrusted: {
       title: 'Analysis is off',
       message: 'A project can make the analyzer run its code, so Pipit waits until you trust this one.',
     },
-    crashed: { title: 'The analyzer stopped', message: 'Your edits are safe. The device may be low on memory.' },
+    crashed: {
+      title: 'The analyzer stopped',
+      message: 'Your edits are safe. The device may be low on memory.',
+    },
   },
   errors: {
     fileNotFound: '{{name}} no longer exists.',

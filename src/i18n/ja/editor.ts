@@ -93,18 +93,32 @@ export const editor: Translation<typeof source> = {
       revert: '編集を破棄',
     },
   },
-  empty: { title: 'ファイルが開かれていません', message: '編集するファイルを選びましょう。', action: 'ファイルを選ぶ' },
+  empty: {
+    title: 'ファイルが開かれていません',
+    message: '編集するファイルを選びましょう。',
+    action: 'ファイルを選ぶ',
+  },
   unsupported: {
-    binary: { title: 'テキストファイルではありません', message: '{{name}} はバイナリデータのため、ここでは編集できません。' },
+    binary: {
+      title: 'テキストファイルではありません',
+      message: '{{name}} はバイナリデータのため、ここでは編集できません。',
+    },
     invalidEncoding: {
       title: 'UTF-8 ではありません',
       message: 'このまま編集すると {{name}} が壊れます。UTF-8 に変換してから開き直してください。',
     },
-    tooLarge: { title: '大きすぎて開けません', message: '{{name}} は、エディタの上限の 5 MB を超えています。' },
+    tooLarge: {
+      title: '大きすぎて開けません',
+      message: '{{name}} は、エディタの上限の 5 MB を超えています。',
+    },
     unreadable: { title: 'ファイルを読み込めません', message: '{{name}} のアクセス権を確認してください。' },
   },
   severities: { error: 'エラー', warning: '警告', info: 'ヒント' },
-  problemCounts: { error_other: 'エラー {{count}} 件', warning_other: '警告 {{count}} 件', info_other: 'ヒント {{count}} 件' },
+  problemCounts: {
+    error_other: 'エラー {{count}} 件',
+    warning_other: '警告 {{count}} 件',
+    info_other: 'ヒント {{count}} 件',
+  },
   analysis: {
     restart: '再起動',
     trust: '解析を有効にする',
@@ -112,12 +126,18 @@ export const editor: Translation<typeof source> = {
     analyzing: { title: '解析しています', message: '初回の解析には時間がかかります。' },
     ready: { title: '問題はありません', message: '修正が必要な箇所は見つかりませんでした。' },
     paused: { title: '解析を一時停止しています', message: 'ビルドにメモリが必要です。終わると再開します。' },
-    unavailable: { title: '解析を利用できません', message: 'Dart SDK が見つかりません。編集はそのまま行えます。' },
+    unavailable: {
+      title: '解析を利用できません',
+      message: 'Dart SDK が見つかりません。編集はそのまま行えます。',
+    },
     untrusted: {
       title: '解析はオフです',
       message: '解析中にプロジェクトのコードが実行されることがあるため、信頼するまでは解析しません。',
     },
-    crashed: { title: 'アナライザーが停止しました', message: '編集内容は無事です。メモリが不足している可能性があります。' },
+    crashed: {
+      title: 'アナライザーが停止しました',
+      message: '編集内容は無事です。メモリが不足している可能性があります。',
+    },
   },
   errors: {
     fileNotFound: '{{name}} は見つかりません。',

@@ -53,7 +53,8 @@ export class AnalysisService {
   holdAnalysis(project: Project): () => void {
     const hold = { session: this.getSession(project) };
     this.holds.add(hold);
-    this.startInBackground(hold.session);
+    // After a crash, only the user's Restart tries again.
+    if (hold.session.results.store.getState().status !== 'crashed') this.startInBackground(hold.session);
     return () => void this.holds.delete(hold);
   }
 

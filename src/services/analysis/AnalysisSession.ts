@@ -96,7 +96,8 @@ export class AnalysisSession {
     const isInterrupted = () => this.run !== run || signal?.aborted === true;
     await this.waitForActivity(() => isInterrupted() || isRunIdle(run), signal);
     // The server may not have noticed the latest edit yet.
-    if (!isInterrupted()) await this.waitForQueuedWork().catch((error: unknown) => this.handleFailure(run, error));
+    if (!isInterrupted())
+      await this.waitForQueuedWork().catch((error: unknown) => this.handleFailure(run, error));
     await this.waitForActivity(() => isInterrupted() || isRunIdle(run), signal);
     this.results.publishState();
     return !isInterrupted();
@@ -123,7 +124,10 @@ export class AnalysisSession {
   private async waitForQueuedWork(): Promise<void> {
     const uri = toFileUri(join(this.editorSession.project.appDirectory, 'lib/main.dart'));
     try {
-      await this.sendRequest('textDocument/hover', { textDocument: { uri }, position: { line: 0, character: 0 } });
+      await this.sendRequest('textDocument/hover', {
+        textDocument: { uri },
+        position: { line: 0, character: 0 },
+      });
     } catch (error) {
       if (!(error instanceof ResponseError)) throw error;
     }

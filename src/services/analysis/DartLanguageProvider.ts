@@ -86,7 +86,11 @@ export class DartLanguageProvider implements LanguageProvider {
     return optionId;
   }
 
-  private async requestOptional<Result>(path: string, method: string, params: object): Promise<Result | null> {
+  private async requestOptional<Result>(
+    path: string,
+    method: string,
+    params: object,
+  ): Promise<Result | null> {
     if (!isDartFile(path) || !this.session.isConnected()) return null;
     try {
       return await this.session.sendRequest<Result | null>(method, params);

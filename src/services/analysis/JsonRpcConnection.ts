@@ -90,6 +90,8 @@ export class JsonRpcConnection {
         this.unwrittenText = '';
         if (text !== '') await this.writeText(text);
       })
-      .catch((error: unknown) => this.close(new Error(`Writing to the server failed: ${getErrorText(error)}`)));
+      .catch((error: unknown) =>
+        this.close(new Error(`Writing to the server failed: ${getErrorText(error)}`)),
+      );
   }
 }

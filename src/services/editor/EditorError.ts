@@ -2,7 +2,8 @@ import { basename } from 'pathe';
 
 import { AppError } from '../core/AppError';
 
-export type EditorErrorCode = 'fileNotFound' | 'fileChanged' | 'analysisNotRunning' | 'fileNotEditable' | 'imageDamaged' | 'editOutdated';
+export type EditorErrorCode =
+  'fileNotFound' | 'fileChanged' | 'analysisNotRunning' | 'fileNotEditable' | 'imageDamaged' | 'editOutdated';
 
 export class EditorError extends AppError<EditorErrorCode> {
   constructor(code: EditorErrorCode, message: string, path = '') {

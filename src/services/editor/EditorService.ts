@@ -2,13 +2,18 @@ import type { LifecycleState } from '@/platform/system';
 
 import type { CoreServices } from '../core/CoreServices';
 import type { Project } from '../projects/Project';
+import type { ProjectService } from '../projects/ProjectService';
 import { EditorSession } from './EditorSession';
+
+interface Dependencies extends CoreServices {
+  projects: ProjectService;
+}
 
 /** The open files of every project. All paths are absolute. */
 export class EditorService {
   private readonly sessions = new Map<string, EditorSession>();
 
-  constructor(private readonly core: CoreServices) {
+  constructor(private readonly core: Dependencies) {
     core.events.subscribe('filesChanged', ({ projectId }) => this.sessions.get(projectId)?.checkFiles());
     core.events.subscribe('projectClosing', ({ projectId }) => this.closeSession(projectId));
     core.platform.appLifecycle.subscribe((state) => {

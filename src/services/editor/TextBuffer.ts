@@ -13,8 +13,7 @@ export interface TextSelection {
 type Origin = 'view' | 'service';
 
 type BufferEvent =
-  | { kind: 'text'; changes: ChangeSet; origin: Origin }
-  | { kind: 'selection'; origin: Origin };
+  { kind: 'text'; changes: ChangeSet; origin: Origin } | { kind: 'selection'; origin: Origin };
 
 /** The authoritative text of an open file. The editor view holds only a replica, because a WebView can reload. */
 export class TextBuffer {

@@ -47,7 +47,9 @@ export function AnalysisStatusMessage({ project }: Props) {
   return (
     <ScrollView contentContainerStyle={styles.container}>
       <View role="status" style={styles.summary}>
-        <View style={styles.icon}>{appearance ? <IconCircle {...appearance} size={ICON_SIZE} /> : <Spinner size={28} />}</View>
+        <View style={styles.icon}>
+          {appearance ? <IconCircle {...appearance} size={ICON_SIZE} /> : <Spinner size={28} />}
+        </View>
         <Text role="heading" variant="heading" align="center">
           {t(`analysis.${status}.title`)}
         </Text>
@@ -56,10 +58,19 @@ export function AnalysisStatusMessage({ project }: Props) {
         </Text>
       </View>
       {status === 'untrusted' && (
-        <Button size="medium" label={t('analysis.trust')} onPress={() => confirmTrust(project.id).catch(showError)} />
+        <Button
+          size="medium"
+          label={t('analysis.trust')}
+          onPress={() => confirmTrust(project.id).catch(showError)}
+        />
       )}
       {status === 'crashed' && (
-        <Button size="medium" icon={RotateCcw} label={t('analysis.restart')} onPress={() => analysis.startAnalysis(project).catch(showError)} />
+        <Button
+          size="medium"
+          icon={RotateCcw}
+          label={t('analysis.restart')}
+          onPress={() => analysis.startAnalysis(project).catch(showError)}
+        />
       )}
       {crashDetail && <CodeBlock code={crashDetail} />}
     </ScrollView>

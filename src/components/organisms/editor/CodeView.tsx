@@ -51,7 +51,10 @@ export const CodeView = memo(function CodeView({ project, connection }: Props) {
 function useViewOptions(project: Project): ViewOptions {
   const { t } = useTranslation('editor');
   const isWordWrapEnabled = useSetting('isWordWrapEnabled');
-  const isAnalysisRunning = useAnalysis(project, ({ status }) => status === 'analyzing' || status === 'ready');
+  const isAnalysisRunning = useAnalysis(
+    project,
+    ({ status }) => status === 'analyzing' || status === 'ready',
+  );
   return useMemo(
     () => ({
       isWordWrapEnabled,

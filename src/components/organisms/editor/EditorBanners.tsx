@@ -34,8 +34,19 @@ export function EditorBanners({ project }: Props) {
     return (
       <Notice tone="warning" message={t(`conflict.${tab.conflict}.message`, { name })} style={styles.notice}>
         <View style={styles.choices}>
-          <Button size="small" label={t(`conflict.${tab.conflict}.overwrite`)} onPress={() => session.overwriteFile(tab.path).catch(showError)} style={styles.choice} />
-          <Button size="small" variant="secondary" label={t(`conflict.${tab.conflict}.revert`)} onPress={() => session.revertFile(tab.path).catch(showError)} style={styles.choice} />
+          <Button
+            size="small"
+            label={t(`conflict.${tab.conflict}.overwrite`)}
+            onPress={() => session.overwriteFile(tab.path).catch(showError)}
+            style={styles.choice}
+          />
+          <Button
+            size="small"
+            variant="secondary"
+            label={t(`conflict.${tab.conflict}.revert`)}
+            onPress={() => session.revertFile(tab.path).catch(showError)}
+            style={styles.choice}
+          />
         </View>
       </Notice>
     );
@@ -67,7 +78,12 @@ export function EditorBanners({ project }: Props) {
       <Text variant="caption" color="danger" style={styles.stripText}>
         {t('analysis.crashed.title')}
       </Text>
-      <Button size="small" variant="ghost" label={t('analysis.restart')} onPress={() => analysis.startAnalysis(project).catch(showError)} />
+      <Button
+        size="small"
+        variant="ghost"
+        label={t('analysis.restart')}
+        onPress={() => analysis.startAnalysis(project).catch(showError)}
+      />
     </View>
   );
 }

@@ -30,7 +30,8 @@ function SessionPane({ project, isVisible }: Props) {
   const { editor, analysis } = useServices();
   const styles = useStyles();
   const [connection] = useState(
-    () => new ViewConnection(editor.getSession(project), new DartLanguageProvider(analysis.getSession(project))),
+    () =>
+      new ViewConnection(editor.getSession(project), new DartLanguageProvider(analysis.getSession(project))),
   );
   const activeTab = useEditorTabs(project, (state) => state.activeTab);
   const [focusOwner, setFocusOwner] = useState<'code' | 'keyRow' | null>(null);

@@ -32,7 +32,8 @@ function PlaceholderContent({ project }: Props) {
   const isPhone = useWindowClass() === 'phone';
   const { isRestored, activeTab } = useEditorTabs(project, (state) => state);
   if (!isRestored) return <CodeSkeleton />;
-  if (activeTab?.content.kind === 'image') return <ImagePreview path={activeTab.path} image={activeTab.content} />;
+  if (activeTab?.content.kind === 'image')
+    return <ImagePreview path={activeTab.path} image={activeTab.content} />;
 
   const browseAction = { label: t('empty.action'), onPress: () => showWorkspacePane(project.id, 'files') };
   return (

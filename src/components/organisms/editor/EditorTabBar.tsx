@@ -61,9 +61,23 @@ export function EditorTabBar({ project, onCloseTab, onSave, onOpenMenu }: Props)
           />
         ))}
       </ScrollView>
-      {onSave && <IconButton icon={Save} size="small" variant="highlighted" label={t('actions.save')} onPress={onSave} />}
+      {onSave && (
+        <IconButton
+          icon={Save}
+          size="small"
+          variant="highlighted"
+          label={t('actions.save')}
+          onPress={onSave}
+        />
+      )}
       {onOpenMenu && (
-        <IconButton icon={Ellipsis} size="small" color="textSecondary" label={t('menu')} onPress={onOpenMenu} />
+        <IconButton
+          icon={Ellipsis}
+          size="small"
+          color="textSecondary"
+          label={t('menu')}
+          onPress={onOpenMenu}
+        />
       )}
     </View>
   );

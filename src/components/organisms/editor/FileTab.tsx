@@ -71,7 +71,13 @@ export function FileTab({ tab, title, isActive, onSelect, onClose, onWidthChange
 const useStyles = createStyles(({ colors, radii, spacing }) => ({
   tab: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.md },
   activeTab: { backgroundColor: colors.surface },
-  title: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: height, paddingHorizontal: spacing.md },
+  title: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    minHeight: height,
+    paddingHorizontal: spacing.md,
+  },
   activeTitle: { paddingRight: 0 },
   name: { maxWidth: 190 },
   dirtyMark: { width: 7, height: 7, borderRadius: radii.pill, backgroundColor: colors.highlight },

@@ -38,7 +38,7 @@ export function FindBar({ connection, focusKey, isReadOnly, onClose }: Props) {
   const total = matchCount < MAX_MATCH_COUNT ? String(matchCount) : `${MAX_MATCH_COUNT}+`;
 
   return (
-    <View role="search" style={styles.bar}>
+    <View role="group" aria-label={t('actions.find')} style={styles.bar}>
       <View style={styles.row}>
         <View style={styles.field}>
           <Input
@@ -58,15 +58,32 @@ export function FindBar({ connection, focusKey, isReadOnly, onClose }: Props) {
             onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && onClose()}
             trailing={
               request.search !== '' && (
-                <Text role="status" variant="caption" color={hasNoMatch ? 'danger' : 'textTertiary'} style={styles.count}>
+                <Text
+                  role="status"
+                  variant="caption"
+                  color={hasNoMatch ? 'danger' : 'textTertiary'}
+                  style={styles.count}
+                >
                   {hasNoMatch ? t('find.noMatch') : t('find.position', { matchNumber, total })}
                 </Text>
               )
             }
           />
         </View>
-        <IconButton icon={ChevronUp} size="small" label={t('find.previous')} isDisabled={hasNoMatch} onPress={() => connection.sendCommand('findPrevious')} />
-        <IconButton icon={ChevronDown} size="small" label={t('find.next')} isDisabled={hasNoMatch} onPress={() => connection.sendCommand('findNext')} />
+        <IconButton
+          icon={ChevronUp}
+          size="small"
+          label={t('find.previous')}
+          isDisabled={hasNoMatch}
+          onPress={() => connection.sendCommand('findPrevious')}
+        />
+        <IconButton
+          icon={ChevronDown}
+          size="small"
+          label={t('find.next')}
+          isDisabled={hasNoMatch}
+          onPress={() => connection.sendCommand('findNext')}
+        />
         <IconButton icon={X} size="small" label={t('find.close')} onPress={onClose} />
       </View>
       {isReplacing && !isReadOnly && (
@@ -82,16 +99,51 @@ export function FindBar({ connection, focusKey, isReadOnly, onClose }: Props) {
               onChangeText={(replace) => updateRequest({ replace })}
             />
           </View>
-          <Button size="small" variant="secondary" label={t('find.replaceNext')} isDisabled={hasNoMatch} onPress={() => connection.sendCommand('replaceNext')} />
-          <Button size="small" variant="secondary" label={t('find.replaceAll')} isDisabled={hasNoMatch} onPress={() => connection.sendCommand('replaceAll')} />
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('find.replaceNext')}
+            isDisabled={hasNoMatch}
+            onPress={() => connection.sendCommand('replaceNext')}
+          />
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('find.replaceAll')}
+            isDisabled={hasNoMatch}
+            onPress={() => connection.sendCommand('replaceAll')}
+          />
         </View>
       )}
-      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
         {!isReadOnly && (
-          <Chip role="checkbox" icon={Replace} label={t('find.replace')} isSelected={isReplacing} onPress={() => setIsReplacing(!isReplacing)} />
+          <Chip
+            role="checkbox"
+            icon={Replace}
+            label={t('find.replace')}
+            isSelected={isReplacing}
+            onPress={() => setIsReplacing(!isReplacing)}
+          />
         )}
-        <Chip role="checkbox" icon={CaseSensitive} label={t('find.matchCase')} isSelected={request.caseSensitive} onPress={() => updateRequest({ caseSensitive: !request.caseSensitive })} />
-        <Chip role="checkbox" icon={Regex} label={t('find.regex')} isSelected={request.regexp} onPress={() => updateRequest({ regexp: !request.regexp })} />
+        <Chip
+          role="checkbox"
+          icon={CaseSensitive}
+          label={t('find.matchCase')}
+          isSelected={request.caseSensitive}
+          onPress={() => updateRequest({ caseSensitive: !request.caseSensitive })}
+        />
+        <Chip
+          role="checkbox"
+          icon={Regex}
+          label={t('find.regex')}
+          isSelected={request.regexp}
+          onPress={() => updateRequest({ regexp: !request.regexp })}
+        />
       </ScrollView>
     </View>
   );
@@ -114,7 +166,12 @@ function useSearch(connection: ViewConnection, request: SearchRequest): SearchRe
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
-  bar: { gap: spacing.sm, paddingVertical: spacing.sm, borderBottomWidth: 1, borderBottomColor: colors.border },
+  bar: {
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.md },
   field: { flex: 1 },
   count: { paddingRight: 10 },

@@ -82,7 +82,12 @@ export function KeyRow({ connection, onSave, onFocus }: Props) {
           ),
         )}
       </ScrollView>
-      <PressableScale {...keyProps} aria-label={t('actions.save')} onPress={handleSave} style={[styles.key, styles.saveKey]}>
+      <PressableScale
+        {...keyProps}
+        aria-label={t('actions.save')}
+        onPress={handleSave}
+        style={[styles.key, styles.saveKey]}
+      >
         <Icon icon={Save} size={18} color="onPrimary" />
       </PressableScale>
     </View>

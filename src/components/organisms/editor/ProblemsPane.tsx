@@ -39,7 +39,10 @@ export function ProblemsPane({ project }: Props) {
   }
 
   const summary = (['error', 'warning', 'info'] as const)
-    .map((severity) => ({ severity, count: problems.filter((problem) => problem.severity === severity).length }))
+    .map((severity) => ({
+      severity,
+      count: problems.filter((problem) => problem.severity === severity).length,
+    }))
     .filter(({ count }) => count > 0)
     .map(({ severity, count }) => t(`problemCounts.${severity}`, { count }))
     .join(' · ');
@@ -63,7 +66,10 @@ export function ProblemsPane({ project }: Props) {
           'message' in item ? (
             <ProblemRow problem={item} onPress={() => openProblem(item)} />
           ) : (
-            <ProblemFileHeader relativePath={relative(project.rootDirectory, item.path)} problemCount={item.problemCount} />
+            <ProblemFileHeader
+              relativePath={relative(project.rootDirectory, item.path)}
+              problemCount={item.problemCount}
+            />
           )
         }
       />

@@ -91,7 +91,8 @@ export function useEditorActions(project: Project, pane: PaneControls) {
 
   async function runHandler(action: HostAction) {
     const tab = session.store.getState().activeTab;
-    if (tab?.content.kind === 'text') await handlers[action](tab, { path: tab.path, buffer: tab.content.buffer });
+    if (tab?.content.kind === 'text')
+      await handlers[action](tab, { path: tab.path, buffer: tab.content.buffer });
   }
 
   return {

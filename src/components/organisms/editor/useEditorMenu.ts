@@ -29,7 +29,11 @@ const ITEMS = [
 ] as const;
 
 /** Returns a function that opens the active file's menu. */
-export function useEditorMenu(project: Project, connection: ViewConnection, runAction: (action: HostAction) => void) {
+export function useEditorMenu(
+  project: Project,
+  connection: ViewConnection,
+  runAction: (action: HostAction) => void,
+) {
   const { t } = useTranslation('editor');
   const { editor } = useServices();
   const menu = useMenu();
@@ -48,7 +52,10 @@ export function useEditorMenu(project: Project, connection: ViewConnection, runA
       title: basename(activeTab.path),
       items: ITEMS.filter(({ value }) => visibility[value] ?? true).map((item) => ({
         ...item,
-        label: item.value === 'toggleWordWrap' && isWordWrapEnabled ? t('stopWrapping') : t(`actions.${item.value}`),
+        label:
+          item.value === 'toggleWordWrap' && isWordWrapEnabled
+            ? t('stopWrapping')
+            : t(`actions.${item.value}`),
       })),
     });
     if (choice === 'foldAll' || choice === 'unfoldAll') connection.sendCommand(choice);

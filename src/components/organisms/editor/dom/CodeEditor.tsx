@@ -41,7 +41,8 @@ export default function CodeEditor({ ref, colors, fontSize, options, postMessage
   useDOMImperativeHandle(
     ref,
     () => ({
-      receiveMessage: (json) => controllerRef.current?.handleMessage(JSON.parse(json as string) as HostMessage),
+      receiveMessage: (json) =>
+        controllerRef.current?.handleMessage(JSON.parse(json as string) as HostMessage),
     }),
     [],
   );

@@ -73,7 +73,9 @@ function createToolbar(view: EditorView, host: HostLink): HTMLElement {
 
   const diagnostic = findDiagnostic(view.state, selection.main.head);
   if (diagnostic) {
-    container.append(createTextElement('div', `cm-diagnostic cm-diagnostic-${diagnostic.severity}`, diagnostic.message));
+    container.append(
+      createTextElement('div', `cm-diagnostic cm-diagnostic-${diagnostic.severity}`, diagnostic.message),
+    );
   }
   container.append(buttons);
   // Keeps the focus, and with it the keyboard and the selection.

@@ -78,7 +78,11 @@ const textStyles = EditorView.theme({
     verticalAlign: 'middle',
     opacity: '0.6',
   },
-  '.cm-foldGutter .cm-foldMarker-folded': { transform: 'rotate(-90deg)', color: getColor('highlight'), opacity: '1' },
+  '.cm-foldGutter .cm-foldMarker-folded': {
+    transform: 'rotate(-90deg)',
+    color: getColor('highlight'),
+    opacity: '1',
+  },
   '.cm-foldPlaceholder': {
     margin: '0 4px',
     padding: '0 8px',

@@ -21,7 +21,8 @@ import type { Command, EditorView } from '@codemirror/view';
 
 import type { ViewCommand } from '@/services/editor/viewProtocol';
 
-export const pressTab: Command = (view) => acceptCompletion(view) || nextSnippetField(view) || indentMore(view);
+export const pressTab: Command = (view) =>
+  acceptCompletion(view) || nextSnippetField(view) || indentMore(view);
 
 /** These come from the key row, and leave the focus in the editor. */
 const editingCommands = {
