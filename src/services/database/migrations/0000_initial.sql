@@ -28,6 +28,18 @@ CREATE TABLE `dependency_backups` (
 );
 --> statement-breakpoint
 CREATE INDEX `dependency_backups_project_id` ON `dependency_backups` (`project_id`);--> statement-breakpoint
+CREATE TABLE `open_files` (
+	`project_id` text NOT NULL,
+	`path` text NOT NULL,
+	`tab_index` integer NOT NULL,
+	`is_active` integer NOT NULL,
+	`cursor_line` integer NOT NULL,
+	`draft_text` text,
+	`draft_base_text` text,
+	PRIMARY KEY(`project_id`, `path`),
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
