@@ -1,6 +1,9 @@
-// SKELETON: the owner replaces this file and keeps these signatures working.
+import { useStore } from 'zustand';
+
+import { useServices } from './useServices';
 
 /** True from Run until Stop. The phone workspace then shows the preview below the code. */
 export function useIsPreviewActive(projectId: string): boolean {
-  return false;
+  const { store } = useServices().preview;
+  return useStore(store, (state) => state.projectId === projectId && state.status.phase !== 'stopped');
 }

@@ -85,7 +85,9 @@ export class MachineClient {
     void Promise.allSettled([response]);
     let timer: ReturnType<typeof setTimeout> | undefined;
     try {
-      await handle.writeStdin(`${JSON.stringify([{ id, method, params: { appId: this.appId, ...params } }])}\n`);
+      await handle.writeStdin(
+        `${JSON.stringify([{ id, method, params: { appId: this.appId, ...params } }])}\n`,
+      );
       timer = setTimeout(() => {
         const error = new PreviewError('requestTimeout', `${method} exceeded timeoutMs=${timeoutMs}`);
         this.pendingRequests.get(id)?.reject(error);

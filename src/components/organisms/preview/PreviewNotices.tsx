@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { basename } from 'pathe';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { routes } from '@/routes';
+import type { PreviewState } from '@/services/preview/previewState';
+import { formatLocation } from '@/services/preview/sourceLocations';
+import type { Project } from '@/services/projects/Project';
+
+import { NoticeStrip } from './NoticeStrip';
+import { usePreviewActions } from './usePreviewActions';
+
+type Props = { project: Project; state: PreviewState };
+
+function findRestartReason({ lastReload, hasPubspecChanged }: PreviewState) {
+  if (hasPubspecChanged) return 'pubspec';
+  return lastReload?.kind === 'rejected' || lastReload?.kind === 'failed' ? lastReload.kind : null;
+}
+
+/** The most urgent thing to know about the running app. */
+export function PreviewNotices({ project, state }: Props) {
+  const { t } = useTranslation('preview');
+  const { run, restart, openLocation } = usePreviewActions(project);
+  const [arePluginsDismissed, setArePluginsDismissed] = useState(false);
+
+  // A new package's import does not compile until the restart, so this comes before compile errors.
+  const restartReason = findRestartReason(state);
+  if (restartReason) {
+    return (
+      <NoticeStrip
+        tone="warning"
+        title={t(`notices.${restartReason}Title`)}
+        message={t(`notices.${restartReason}`)}
+        actions={[{ label: t('restart'), onPress: restart }]}
+      />
+    );
+  }
+
+  const compileErrors = state.lastReload?.kind === 'compileError' ? state.lastReload.compileErrors : [];
+  const [error] = compileErrors;
+  if (error) {
+    const label = basename(formatLocation(error));
+    const accessibilityLabel = t('openLocation', { location: label });
+    return (
+      <NoticeStrip
+        tone="danger"
+        title={t('notices.compileError', { count: compileErrors.length })}
+        message={error.message}
+        actions={[{ label, accessibilityLabel, onPress: () => openLocation(error) }]}
+      />
+    );
+  }
+
+  if (state.unhostedPlugins.length === 0 || arePluginsDismissed) return null;
+  const openBuild = () => router.navigate(routes.projectPage(project.id, 'build'));
+  return (
+    <NoticeStrip
+      tone="warning"
+      title={t('notices.pluginsTitle')}
+      message={t('notices.plugins', { names: state.unhostedPlugins.join(', ') })}
+      actions={[
+        { label: t('useWeb'), onPress: () => run('web') },
+        { label: t('buildDebug'), onPress: openBuild },
+      ]}
+      onDismiss={() => setArePluginsDismissed(true)}
+    />
+  );
+}
