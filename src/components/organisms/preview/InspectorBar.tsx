@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 
 import { Chip } from '@/components/atoms/Chip';
 import { Icon } from '@/components/atoms/Icon';
@@ -23,7 +23,7 @@ const SCROLL_LEAD = 110;
 export function InspectorBar({ inspector: { tree, selectedWidget, selectWidget } }: Props) {
   const { t } = useTranslation('preview');
   const styles = useStyles();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewInstance>(null);
 
   if (!tree || !selectedWidget) {
     return (
