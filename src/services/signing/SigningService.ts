@@ -11,7 +11,7 @@ import type { ProjectService } from '../projects/ProjectService';
 import { type ArtifactFormat, ArtifactSigner, type SignOptions } from './ArtifactSigner';
 import { type DebugKey, DebugKeystore } from './DebugKeystore';
 import { KeyRepository } from './KeyRepository';
-import { type KeyRequest, keyRequestSchema } from './keyRequest';
+import { isAliasTaken, type KeyRequest, keyRequestSchema } from './keyRequest';
 import { Keytool, toSinglePassword } from './Keytool';
 import type { KeystoreEntry } from './keytoolOutput';
 import { isSigningError, SigningError } from './SigningError';
@@ -175,9 +175,9 @@ export class SigningService {
     return this.signer.listSigners(path, format, signal);
   }
 
-  /** keytool lowercases aliases. */
   private async assertAliasAvailable(alias: string): Promise<void> {
-    if ((await this.listKeys()).some((key) => key.alias === alias.toLowerCase())) {
+    const existingAliases = (await this.listKeys()).map((key) => key.alias);
+    if (isAliasTaken(alias, existingAliases)) {
       throw new SigningError('aliasTaken', `A signing key with alias ${alias} exists`, { alias });
     }
   }

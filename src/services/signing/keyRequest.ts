@@ -24,14 +24,24 @@ export const keyRequestSchema = z.object({
 
 export type KeyRequest = z.infer<typeof keyRequestSchema>;
 
+/** keytool lowercases aliases. */
+export function isAliasTaken(alias: string, existingAliases: string[]): boolean {
+  return existingAliases.includes(alias.toLowerCase());
+}
+
 /** The same rules for the text of the form's fields, with the repeated password. */
-export const keyFormSchema = keyRequestSchema
-  .extend({
-    validYears: z.string().transform(Number).pipe(keyRequestSchema.shape.validYears),
-    passwordConfirmation: z.string(),
-  })
-  .refine(({ password, passwordConfirmation }) => password === passwordConfirmation, {
-    path: ['passwordConfirmation'],
-    error: 'passwordMismatch',
-    when: () => true,
-  });
+export function createKeyFormSchema(existingAliases: string[]) {
+  const { alias, validYears } = keyRequestSchema.shape;
+  return keyRequestSchema
+    .extend({
+      alias: alias.refine((value) => !isAliasTaken(value, existingAliases), 'aliasTaken'),
+      validYears: z.string().transform(Number).pipe(validYears),
+      passwordConfirmation: z.string(),
+    })
+    .refine(({ password, passwordConfirmation }) => password === passwordConfirmation, {
+      path: ['passwordConfirmation'],
+      error: 'passwordMismatch',
+      // By default a refinement is skipped while another field is invalid.
+      when: () => true,
+    });
+}
