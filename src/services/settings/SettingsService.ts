@@ -28,6 +28,8 @@ const settingsSchema = z.object({
   hasSeenHandoffExplanation: z.boolean().catch(false),
   /** The id of the app that Open APK uses without asking. */
   rememberedFileManager: z.string().nullable().catch(null),
+  /** The payload whose tools passed Setup's closing check. */
+  checkedPayloadId: z.string().nullable().catch(null),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

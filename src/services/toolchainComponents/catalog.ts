@@ -13,7 +13,7 @@ const archiveComponentSchema = z.object({
   lock: sizesSchema.extend({ sha256: sha256Schema }).nullable(),
 });
 
-const lockedPackageSchema = z.object({ name: z.string(), version: z.string(), sha256: sha256Schema });
+const pinnedPackageSchema = z.object({ name: z.string(), version: z.string(), sha256: sha256Schema });
 
 /** Exact versions of pub packages. The lock also has their transitive dependencies. */
 const packagesComponentSchema = z.object({
@@ -22,7 +22,7 @@ const packagesComponentSchema = z.object({
   kind: z.literal('packages'),
   version: z.string(),
   dependencies: z.record(z.string(), z.string()),
-  lock: sizesSchema.extend({ packages: z.array(lockedPackageSchema) }).nullable(),
+  lock: sizesSchema.extend({ packages: z.array(pinnedPackageSchema) }).nullable(),
 });
 
 const catalogSchema = z.array(
@@ -31,7 +31,7 @@ const catalogSchema = z.array(
 
 export type ArchiveComponent = z.infer<typeof archiveComponentSchema>;
 export type PackagesComponent = z.infer<typeof packagesComponentSchema>;
-export type LockedPackage = z.infer<typeof lockedPackageSchema>;
+export type PinnedPackage = z.infer<typeof pinnedPackageSchema>;
 /** `lock` is null until `npm run components:lock` has measured the component. It cannot be installed before. */
 export type Component = ArchiveComponent | PackagesComponent;
 export type ComponentId = Component['id'];
@@ -46,4 +46,14 @@ export function parseCatalog(json: unknown): Component[] {
 
 export function isLocked(component: Component): component is LockedComponent {
   return component.lock !== null;
+}
+
+export function listPinnedPackages(component: Component): PinnedPackage[] {
+  return component.kind === 'packages' ? (component.lock?.packages ?? []) : [];
+}
+
+type PackageVersion = Pick<PinnedPackage, 'name' | 'version'>;
+
+export function includesPackage(packages: PackageVersion[], { name, version }: PackageVersion): boolean {
+  return packages.some((other) => other.name === name && other.version === version);
 }
