@@ -29,7 +29,7 @@ export const projects = {
     subtitle: 'Your code and its Git history, without build output',
     toDownloads: 'Save to Downloads',
     share: 'Share',
-    done: 'Saved to Download/Pipit/{{fileName}}',
+    done: 'Saved to {{location}}',
   },
   exporting: 'Exporting {{name}}…',
   importing: 'Importing a project…',

@@ -28,7 +28,7 @@ export const projects: Translation<typeof source> = {
     subtitle: 'コードと Git の履歴を含み、ビルド出力は除きます',
     toDownloads: 'ダウンロードに保存',
     share: '共有',
-    done: 'Download/Pipit/{{fileName}} に保存しました',
+    done: '{{location}} に保存しました',
   },
   exporting: '{{name}} を書き出し中…',
   importing: 'プロジェクトを取り込み中…',

@@ -7,6 +7,7 @@ import type { CoreServices } from '../core/CoreServices';
 import { assertFreeSpace } from '../core/freeSpace';
 import { withStagingDirectory } from '../core/staging';
 import type { EditorService } from '../editor/EditorService';
+import { exportFile } from '../handoff/exportFile';
 import { findFlutterApps } from './findFlutterApps';
 import { isGeneratedDirectory } from './generatedDirectories';
 import type { Project } from './Project';
@@ -33,14 +34,18 @@ export class ProjectArchives {
     await this.dependencies.platform.fileHandoff.shareFile(await this.createZip(project), ZIP_MIME_TYPE);
   }
 
-  /** Resolves to the name that the file got in `Download/Pipit`. */
+  /** Resolves to the file's location, such as `Download/Pipit/demo_app.zip`. */
   async exportToDownloads(project: Project): Promise<string> {
-    const { fileHandoff, fileSystem } = this.dependencies.platform;
+    const { platform } = this.dependencies;
     const zipPath = await this.createZip(project);
     try {
-      return await fileHandoff.exportToDownloads(zipPath, basename(zipPath), ZIP_MIME_TYPE);
+      return await exportFile(platform, {
+        path: zipPath,
+        fileName: basename(zipPath),
+        mimeType: ZIP_MIME_TYPE,
+      });
     } finally {
-      await fileSystem.remove(zipPath);
+      await platform.fileSystem.remove(zipPath);
     }
   }
 

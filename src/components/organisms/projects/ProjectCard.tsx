@@ -55,7 +55,7 @@ export function ProjectCard({ project, onOpenMenu }: Props) {
         size="small"
         color="textTertiary"
         label={t('menu.open', { name: project.name })}
-        onPress={() => onOpenMenu(project)}
+        onPress={() => void onOpenMenu(project)}
       />
     </View>
   );

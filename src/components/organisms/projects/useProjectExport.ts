@@ -28,7 +28,7 @@ export function useProjectExport(): (project: Project) => Promise<void> {
     toast.info(t('exporting', { name: project.name }));
     try {
       if (destination === 'share') await projectArchives.shareProject(project);
-      else toast.success(t('export.done', { fileName: await projectArchives.exportToDownloads(project) }));
+      else toast.success(t('export.done', { location: await projectArchives.exportToDownloads(project) }));
     } catch (error) {
       showError(error);
     }

@@ -74,7 +74,12 @@ export function WorkspaceHeader({ project }: Props) {
             ) : (
               <IconButton variant="filled" icon={Hammer} label={t('build')} onPress={openBuild} />
             )}
-            <IconButton size="small" icon={EllipsisVertical} label={t('menu.open')} onPress={openMenu} />
+            <IconButton
+              size="small"
+              icon={EllipsisVertical}
+              label={t('menu.open')}
+              onPress={() => void openMenu()}
+            />
           </>
         }
       />
