@@ -60,6 +60,12 @@ export class DeviceSystem {
     this.events.emit(event);
   }
 
+  showNotification(notification: AppNotification): void {
+    if (!this.conditions.areNotificationsAllowed) return;
+    this.notifications.set(notification.id, notification);
+    this.recordEvent({ kind: 'notificationShown', notification });
+  }
+
   tapNotification(notificationId: string, target: 'body' | 'action'): void {
     const notification = this.notifications.get(notificationId);
     if (!notification) throw new Error(`No notification with id ${notificationId} is showing`);

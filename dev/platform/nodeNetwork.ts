@@ -10,6 +10,7 @@ import type { Downloader, DownloadOptions, TcpServer, TcpServerOptions } from '@
 import { PlatformError } from '@/platform/PlatformError';
 
 import { withPlatformErrors } from './nodeErrors';
+import { toPromise } from './toPromise';
 
 const PARTIAL_CONTENT = 206;
 
@@ -51,7 +52,7 @@ export const startTcpServer = withPlatformErrors(async (options: TcpServerOption
     sockets.add(socket);
     options.onConnection(connectionId, {
       write: (bytes) => new Promise((resolve) => socket.write(bytes, () => resolve())),
-      close: () => Promise.resolve(socket.destroySoon()),
+      close: () => toPromise(() => socket.destroySoon()),
     });
     socket.on('data', (bytes) => options.onData(connectionId, bytes));
     socket.on('error', () => socket.destroy());

@@ -5,10 +5,7 @@ import Database from 'libsql';
 
 import type { KeyValueStore, SqlDatabase, SqlValue } from '@/platform/storage';
 
-/** Runs a synchronous operation so that a throw becomes a rejection. */
-function toPromise<Result>(operation: () => Result): Promise<Result> {
-  return new Promise((resolve) => resolve(operation()));
-}
+import { toPromise } from './toPromise';
 
 export function openSqlDatabase(path: string): SqlDatabase & { close: () => void } {
   const database = new Database(path);

@@ -7,6 +7,7 @@ import type { ApkViewer, FileHandoff } from '@/platform/handoff';
 import { PlatformError } from '@/platform/PlatformError';
 
 import type { DeviceSystem } from '../device/DeviceSystem';
+import { toPromise } from './toPromise';
 
 // Every Android device has one, and it matches VIEW on an APK.
 const PACKAGE_INSTALLER: ApkViewer = {
@@ -39,7 +40,7 @@ export function createStandInHandoff(
     hasSystemFilesApp: () => Promise.resolve(system.conditions.hasSystemFilesApp),
     openExportDirectory: () =>
       system.conditions.hasSystemFilesApp
-        ? Promise.resolve(system.recordEvent({ kind: 'exportDirectoryOpened', path: system.exportDirectory }))
+        ? toPromise(() => system.recordEvent({ kind: 'exportDirectoryOpened', path: system.exportDirectory }))
         : Promise.reject(new PlatformError('activityNotFound', 'The system Files app is not installed')),
     exportToDownloads: async (sourcePath, fileName) => {
       const path = findUnusedPath(system.exportDirectory, fileName);

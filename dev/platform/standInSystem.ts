@@ -2,6 +2,7 @@ import type { Platform } from '@/platform/Platform';
 import type { Emitter, Unsubscribe } from '@/utils/Emitter';
 
 import type { DeviceSystem } from '../device/DeviceSystem';
+import { toPromise } from './toPromise';
 
 type SystemAdapters = Pick<
   Platform,
@@ -26,25 +27,19 @@ export function createSystemAdapters(system: DeviceSystem, appExit: AbortSignal)
     notifications: {
       registerChannels: () => Promise.resolve(),
       requestPermission: () => Promise.resolve(system.conditions.areNotificationsAllowed),
-      show: (notification) => {
-        if (system.conditions.areNotificationsAllowed) {
-          system.notifications.set(notification.id, notification);
-          system.recordEvent({ kind: 'notificationShown', notification });
-        }
-        return Promise.resolve();
-      },
-      dismiss: (notificationId) => Promise.resolve(void system.notifications.delete(notificationId)),
+      show: (notification) => toPromise(() => system.showNotification(notification)),
+      dismiss: (notificationId) => toPromise(() => void system.notifications.delete(notificationId)),
       subscribe: createSubscribe(system.notificationResponses),
     },
     foregroundService: {
-      start: (title) => Promise.resolve(void (system.foregroundServiceTitle = title)),
-      stop: () => Promise.resolve(void (system.foregroundServiceTitle = null)),
+      start: (title) => toPromise(() => void (system.foregroundServiceTitle = title)),
+      stop: () => toPromise(() => void (system.foregroundServiceTitle = null)),
     },
     appLifecycle: { subscribe: createSubscribe(system.lifecycleChanges) },
     systemShell: {
-      copyText: (text) => Promise.resolve(void (system.clipboardText = text)),
-      openUrl: (url) => Promise.resolve(system.recordEvent({ kind: 'urlOpened', url })),
-      openSettingsPage: (page) => Promise.resolve(system.recordEvent({ kind: 'settingsPageOpened', page })),
+      copyText: (text) => toPromise(() => void (system.clipboardText = text)),
+      openUrl: (url) => toPromise(() => system.recordEvent({ kind: 'urlOpened', url })),
+      openSettingsPage: (page) => toPromise(() => system.recordEvent({ kind: 'settingsPageOpened', page })),
     },
   };
 }

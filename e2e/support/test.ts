@@ -48,7 +48,9 @@ export const test = base.extend<Fixtures>({
         if (!services.setup.store.getState().isComplete) await services.setup.runSetup();
         return services;
       },
-      open: async (route = '/') => void (await page.goto(host.url + route)),
+      open: async (route = '/') => {
+        await page.goto(host.url + route);
+      },
     });
 
     // Closing the page first takes the failure screenshot while the app is still on screen.

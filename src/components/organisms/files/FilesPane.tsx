@@ -9,6 +9,7 @@ import { SearchField } from '@/components/molecules/SearchField';
 import { StateMessage } from '@/components/molecules/StateMessage';
 import { QueryState } from '@/components/organisms/common/QueryState';
 import { useOpenSource } from '@/components/organisms/common/useOpenSource';
+import { useEditorTabs } from '@/hooks/useEditorTabs';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
 
@@ -26,7 +27,7 @@ export function FilesPane({ project }: Props) {
   const { query, toggleDirectory, revealPath } = useFileTree(project);
   const openFileMenu = useFileMenu(project, revealPath);
   const openSource = useOpenSource();
-  const activePath = null as string | null;
+  const activePath = useEditorTabs(project, (state) => state.activeTab?.path);
 
   return (
     <View style={styles.fill}>

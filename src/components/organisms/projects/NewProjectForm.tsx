@@ -1,4 +1,4 @@
-import { useForm, useStore } from '@tanstack/react-form';
+import { useForm, useSelector } from '@tanstack/react-form';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ export function NewProjectForm({ existingProjects }: Props) {
     // A callback of `mutate` does not run once the user has left the screen.
     onSubmit: ({ value }) => creation.mutate(value, { onSuccess: (project) => void openNewProject(project) }),
   });
-  const { name, orgId } = useStore(form.store, (state) => state.values);
+  const { name, orgId } = useSelector(form.store, (state) => state.values);
 
   async function openNewProject(project: Project) {
     router.replace(routes.workspace(project.id));
