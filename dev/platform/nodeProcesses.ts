@@ -14,11 +14,13 @@ const PIPE_DRAIN_TIMEOUT_MS = 1000;
 
 export class NodeProcesses {
   private readonly groupIds = new Set<number>();
+  private isClosed = false;
 
   readonly spawnProcess = async (options: SpawnOptions): Promise<ProcessHandle> => {
     const child = await startChild(options);
     const groupId = Number(child.pid);
     this.groupIds.add(groupId);
+    if (this.isClosed) this.killAllProcesses();
     const exit = forwardOutputUntilExit(child, options.onOutput).finally(() => this.groupIds.delete(groupId));
     // A write to a process that closed its stdin does nothing, by the ProcessHandle contract.
     child.stdin.on('error', () => child.stdin.destroy());
@@ -44,7 +46,9 @@ export class NodeProcesses {
     sendSignal(pid, 'SIGKILL');
   };
 
+  /** Also kills a process that is still starting. */
   killAllProcesses(): void {
+    this.isClosed = true;
     for (const groupId of this.groupIds) sendSignal(-groupId, 'SIGKILL');
   }
 }
