@@ -1,0 +1,198 @@
+import { basename } from 'pathe';
+import { createStore } from 'zustand/vanilla';
+
+import { isCancellation, throwIfCancelled } from '../core/cancellation';
+import { describeError } from '../core/describeError';
+import { pathExists } from '../core/files';
+import type { TerminalSize } from '../process/pty';
+import { maskSecrets } from '../process/SecretMasker';
+import type { Project } from '../projects/Project';
+import { colorize, RESET_MODES } from './ansi';
+import { builtins } from './builtins';
+import type { CommandHistory } from './CommandHistory';
+import { type Command, parseCommandLine } from './commandLine';
+import { BUILTIN_NAMES, type BuiltinName, isBuiltinName, isProgramName, PROGRAM_NAMES } from './commandNames';
+import { completeLine, type Completion } from './completeLine';
+import { ProcessInput } from './ProcessInput';
+import { type ProgramDependencies, ProgramRunner } from './ProgramRunner';
+import { addDisplayOptions, type Program, runsProjectCode, toProgram } from './programs';
+import { SessionFiles } from './SessionFiles';
+import { SessionOutput } from './SessionOutput';
+import { TerminalError } from './TerminalError';
+
+/** What typed text is: a command line, a line for a running command's stdin, or keystrokes for a PTY. */
+export type InputMode = 'command' | 'stdin' | 'keystrokes';
+
+interface SessionState {
+  workingDirectory: string;
+  inputMode: InputMode;
+  /** The name of the running program. */
+  programName: string | null;
+  hasRunCommand: boolean;
+}
+
+interface SessionOptions {
+  project: Project;
+  /** Distinguishes the project's open sessions, from 1. */
+  sessionNumber: number;
+  history: CommandHistory;
+  onExit: () => void;
+}
+
+/** Resolves to whether the project's code may run. */
+type RequestTrust = () => Promise<boolean>;
+
+/** One shell-like session: a working directory, its output, and at most one running command line. */
+export class TerminalSession {
+  readonly store;
+  readonly output = new SessionOutput();
+  readonly sessionNumber: number;
+  readonly history: CommandHistory;
+  private readonly programs: ProgramRunner;
+  private size: TerminalSize = { columnCount: 80, rowCount: 24 };
+  private job: { abortController: AbortController; completion: Promise<void> } | null = null;
+  private input: ProcessInput | null = null;
+
+  constructor(
+    private readonly dependencies: ProgramDependencies,
+    private readonly options: SessionOptions,
+  ) {
+    this.sessionNumber = options.sessionNumber;
+    this.history = options.history;
+    this.programs = new ProgramRunner(dependencies);
+    this.store = createStore<SessionState>(() => ({
+      workingDirectory: options.project.appDirectory,
+      inputMode: 'command',
+      programName: null,
+      hasRunCommand: false,
+    }));
+    this.output.printLine(colorize('gray', dependencies.i18n.t('terminal:welcome')));
+  }
+
+  isBusy(): boolean {
+    return this.job !== null;
+  }
+
+  /** Resolves when the line has finished. Failures are printed. A line is ignored while another runs. */
+  async runLine(line: string, requestTrust?: RequestTrust): Promise<void> {
+    if (this.job) return;
+    const abortController = new AbortController();
+    const completion = this.runCommands(line, abortController.signal, requestTrust)
+      .catch((error: unknown) => this.printFailure(error))
+      .finally(() => (this.job = null));
+    this.job = { abortController, completion };
+    await completion;
+  }
+
+  /** Sends text to the running program. A pipe echoes nothing, so the session does. */
+  writeInput(text: string): void {
+    if (this.store.getState().inputMode === 'stdin') this.output.print(text);
+    this.input?.writeText(text);
+  }
+
+  closeInput(): void {
+    this.input?.closeStdin();
+  }
+
+  /** Kills the running command's process group, and resolves once it is gone. */
+  async interrupt(): Promise<void> {
+    const { job } = this;
+    job?.abortController.abort();
+    await job?.completion;
+  }
+
+  resize(size: TerminalSize): void {
+    this.size = size;
+    this.input?.resize(size);
+  }
+
+  completeLine(line: string): Promise<Completion> {
+    return completeLine(line, this.createFiles());
+  }
+
+  private async runCommands(line: string, signal: AbortSignal, requestTrust?: RequestTrust): Promise<void> {
+    const secrets = await this.programs.listSecrets(this.options.project);
+    const prompt = `${colorize('blue', basename(this.store.getState().workingDirectory))} $`;
+    this.output.printLine(`${prompt} ${maskSecrets(line, secrets)}`);
+    this.history.addLine(maskSecrets(line.trim(), secrets));
+    this.store.setState({ hasRunCommand: true });
+
+    for (const command of parseCommandLine(line)) {
+      await this.leaveMissingDirectory(command);
+      throwIfCancelled(signal);
+      const { name, args } = command;
+      if (isBuiltinName(name)) await this.runBuiltin(name, args, secrets);
+      else if (!isProgramName(name)) throw createUnknownCommandError(maskSecrets(name, secrets));
+      else if ((await this.runProgram(toProgram(name, args), signal, requestTrust)) !== 0) return;
+    }
+  }
+
+  private async runBuiltin(name: BuiltinName, args: string[], secrets: string[]): Promise<void> {
+    const { project, onExit } = this.options;
+    await builtins[name](args, {
+      project,
+      editor: this.dependencies.editor,
+      i18n: this.dependencies.i18n,
+      files: this.createFiles(),
+      history: this.history.listLines(),
+      print: (text) => this.output.print(maskSecrets(text, secrets)),
+      withSavedFiles: (task) => this.programs.withSavedFiles(project, task),
+      setWorkingDirectory: (workingDirectory) => this.store.setState({ workingDirectory }),
+      clearScreen: () => this.output.clear(),
+      closeSession: onExit,
+    });
+  }
+
+  private async runProgram(program: Program, signal: AbortSignal, requestTrust?: RequestTrust) {
+    const { i18n } = this.dependencies;
+    // After a refusal, the runner's own check reports that the project is not trusted.
+    if (runsProjectCode(program)) await requestTrust?.();
+    const isOnPty = program.tool === 'ssh';
+    const input = (this.input = new ProcessInput());
+    this.store.setState({ inputMode: isOnPty ? 'keystrokes' : 'stdin', programName: program.tool });
+    try {
+      const exitCode = await this.programs.runProgram({
+        ...addDisplayOptions(program),
+        project: this.options.project,
+        workingDirectory: this.store.getState().workingDirectory,
+        signal,
+        terminalSize: isOnPty ? this.size : undefined,
+        onOutput: isOnPty ? this.output.writeRaw : this.output.print,
+        onStart: input.attachProcess,
+        onWaitForLock: () => this.output.printLine(colorize('gray', i18n.t('terminal:waitingForLock'))),
+      });
+      if (exitCode !== 0) this.output.printLine(colorize('red', i18n.t('terminal:exitCode', { exitCode })));
+      return exitCode;
+    } finally {
+      if (isOnPty) this.output.scrollback.append(RESET_MODES);
+      this.input = null;
+      this.store.setState({ inputMode: 'command', programName: null });
+    }
+  }
+
+  /** Runs nothing in another directory than the prompt showed: `rm -r .` would hit the wrong files. */
+  private async leaveMissingDirectory({ name }: Command): Promise<void> {
+    const { workingDirectory } = this.store.getState();
+    if (await pathExists(this.dependencies.platform.fileSystem, workingDirectory)) return;
+    this.store.setState({ workingDirectory: this.options.project.rootDirectory });
+    throw new TerminalError('directoryGone', `Cannot run ${name}: ${workingDirectory} is missing`, {
+      path: basename(workingDirectory),
+    });
+  }
+
+  private printFailure(error: unknown): void {
+    const message = describeError(this.dependencies.i18n, error);
+    this.output.printLine(isCancellation(error) ? colorize('gray', '^C') : colorize('red', message));
+  }
+
+  private createFiles(): SessionFiles {
+    const { fileSystem } = this.dependencies.platform;
+    const { rootDirectory } = this.options.project;
+    return new SessionFiles(fileSystem, rootDirectory, this.store.getState().workingDirectory);
+  }
+}
+
+function createUnknownCommandError(name: string): TerminalError {
+  const allowedNames = [...PROGRAM_NAMES, ...BUILTIN_NAMES].join(', ');
+  return new TerminalError('unknownCommand', `${name} is not an allowed command`, { name, allowedNames });
+}
