@@ -42,7 +42,6 @@ export const terminal = {
   },
   menu: {
     open: 'Terminal options',
-    title: 'Terminal',
     copy: 'Copy output',
     copied: 'Output copied',
     clear: 'Clear output',

@@ -43,7 +43,6 @@ export const terminal: Translation<typeof source> = {
   },
   menu: {
     open: 'ターミナルのメニュー',
-    title: 'ターミナル',
     copy: '出力をコピー',
     copied: '出力をコピーしました',
     clear: '出力を消去',

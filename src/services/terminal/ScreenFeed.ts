@@ -15,6 +15,7 @@ export class ScreenFeed {
   /** Negative until the first write, which therefore finds a gap and resets the screen. */
   private offset = -1;
   private replayEndOffset = 0;
+  private isPaused = false;
   private pendingWrite: { isReplay: boolean } | null = null;
 
   constructor(private readonly writeToScreen: (text: string) => void) {}
@@ -32,6 +33,12 @@ export class ScreenFeed {
     };
   }
 
+  /** A hidden screen gets nothing, and catches up when it is shown. */
+  setPaused(isPaused: boolean): void {
+    this.isPaused = isPaused;
+    this.writeNextSlice();
+  }
+
   acknowledgeWrite(): void {
     this.pendingWrite = null;
     this.writeNextSlice();
@@ -43,7 +50,7 @@ export class ScreenFeed {
   }
 
   private writeNextSlice(): void {
-    if (this.pendingWrite || !this.scrollback) return;
+    if (this.pendingWrite || this.isPaused || !this.scrollback) return;
     const { text, endOffset, hasGap } = this.scrollback.readSlice(this.offset, MAX_WRITE_LENGTH);
     if (text === '' && !hasGap) return;
     this.pendingWrite = { isReplay: this.offset < this.replayEndOffset };

@@ -28,6 +28,10 @@ export class TerminalService {
     });
   }
 
+  ensureSession(project: Project): void {
+    if (!this.store.getState()[project.id]?.activeSession) this.openSession(project);
+  }
+
   /** Opens a session and makes it the active one. */
   openSession(project: Project): TerminalSession {
     const { sessions = [], history = new CommandHistory() } = this.store.getState()[project.id] ?? {};

@@ -13,6 +13,7 @@ import type { CommandHistory } from './CommandHistory';
 import { type Command, parseCommandLine } from './commandLine';
 import { BUILTIN_NAMES, type BuiltinName, isBuiltinName, isProgramName, PROGRAM_NAMES } from './commandNames';
 import { completeLine, type Completion } from './completeLine';
+import { getKeySequence, type TerminalKey } from './keySequences';
 import { ProcessInput } from './ProcessInput';
 import { type ProgramDependencies, ProgramRunner } from './ProgramRunner';
 import { addDisplayOptions, type Program, runsProjectCode, toProgram } from './programs';
@@ -49,6 +50,7 @@ export class TerminalSession {
   readonly sessionNumber: number;
   readonly history: CommandHistory;
   private readonly programs: ProgramRunner;
+  private isApplicationCursorMode = false;
   private size: TerminalSize = { columnCount: 80, rowCount: 24 };
   private job: { abortController: AbortController; completion: Promise<void> } | null = null;
   private input: ProcessInput | null = null;
@@ -88,6 +90,15 @@ export class TerminalSession {
   writeInput(text: string): void {
     if (this.store.getState().inputMode === 'stdin') this.output.print(text);
     this.input?.writeText(text);
+  }
+
+  sendKey(key: TerminalKey): void {
+    this.writeInput(getKeySequence(key, this.isApplicationCursorMode));
+  }
+
+  /** The screen reports this, since it parses the output that switches the mode. */
+  setApplicationCursorMode(isEnabled: boolean): void {
+    this.isApplicationCursorMode = isEnabled;
   }
 
   closeInput(): void {

@@ -1,9 +1,113 @@
-// SKELETON: the owner replaces this file and keeps these signatures working.
+import Plus from 'lucide-react-native/icons/plus';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { StateMessage } from '@/components/molecules/StateMessage';
+import { useCopyText } from '@/components/organisms/common/useCopyText';
+import { useErrorToast } from '@/components/organisms/common/useErrorToast';
+import { useServices } from '@/hooks/useServices';
 import type { Project } from '@/services/projects/Project';
+import { createStyles } from '@/theme/createStyles';
+
+import type { XtermHandle } from './dom/XtermView';
+import { SessionTabs } from './SessionTabs';
+import { TerminalControls } from './TerminalControls';
+import type { TerminalFieldRef } from './TerminalField';
+import { TerminalMenuButton } from './TerminalMenuButton';
+import { TerminalScreen } from './TerminalScreen';
+
+/** Below this height in dp, the session tabs give their room to the output. */
+const COMPACT_HEIGHT = 320;
 
 type Props = { project: Project; isVisible: boolean };
 
 /** Fills its parent. Mounted when first shown, then stays mounted while hidden. The workspace shrinks it above the keyboard. */
-export function TerminalPane(props: Props) {
-  return null;
+export function TerminalPane({ project, isVisible }: Props) {
+  const { t } = useTranslation('terminal');
+  const styles = useStyles();
+  const { terminal } = useServices();
+  const showError = useErrorToast();
+  const copyText = useCopyText();
+  const projectTerminal = useStore(terminal.store, (terminals) => terminals[project.id]);
+  const [isCompact, setIsCompact] = useState(false);
+  const xtermRef = useRef<XtermHandle>(null);
+  const fieldRef = useRef<TerminalFieldRef>(null);
+  const focusField = useCallback(() => fieldRef.current?.focus(), []);
+
+  useEffect(() => {
+    if (isVisible) terminal.ensureSession(project);
+  }, [terminal, project, isVisible]);
+
+  function openSession(): void {
+    try {
+      terminal.openSession(project);
+    } catch (error) {
+      showError(error);
+    }
+  }
+
+  if (!projectTerminal) return null;
+  const { sessions, activeSession } = projectTerminal;
+  if (!activeSession) {
+    return (
+      <ScrollView contentContainerStyle={styles.empty}>
+        <StateMessage
+          icon={SquareTerminal}
+          title={t('sessions.emptyTitle')}
+          message={t('sessions.emptyMessage')}
+          action={{ label: t('sessions.open'), icon: Plus, onPress: openSession }}
+        />
+      </ScrollView>
+    );
+  }
+
+  const menuButton = (
+    <TerminalMenuButton
+      projectId={project.id}
+      session={activeSession}
+      otherSessions={isCompact ? sessions.filter((session) => session !== activeSession) : []}
+      onOpenSession={openSession}
+      onCopyOutput={() => xtermRef.current?.readText()}
+    />
+  );
+  return (
+    <View
+      style={styles.pane}
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.height > 0) setIsCompact(layout.height < COMPACT_HEIGHT);
+      }}
+    >
+      {!isCompact && (
+        <SessionTabs
+          sessions={sessions}
+          activeSession={activeSession}
+          onSelect={(session) => terminal.selectSession(project.id, session)}
+          onOpen={openSession}
+          trailing={menuButton}
+        />
+      )}
+      <TerminalScreen
+        session={activeSession}
+        xtermRef={xtermRef}
+        isVisible={isVisible}
+        onText={(text) => copyText(text, t('menu.copied'))}
+        onTap={focusField}
+      />
+      <TerminalControls
+        projectId={project.id}
+        session={activeSession}
+        fieldRef={fieldRef}
+        isCompact={isCompact}
+        trailing={isCompact && menuButton}
+      />
+    </View>
+  );
 }
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  pane: { flex: 1, backgroundColor: colors.background },
+  empty: { flexGrow: 1, paddingHorizontal: spacing.screen },
+}));
