@@ -75,7 +75,8 @@ export const terminal: Translation<typeof source> = {
     unknownOption: '{{option}} というオプションはありません。使い方: {{usage}}',
     usage: '使い方: {{usage}}',
     outsideProject: '{{path}} はこのプロジェクトの外にあります。',
-    projectRoot: '{{path}} はプロジェクト自体のフォルダです。名前の変更や削除はプロジェクト一覧から行ってください。',
+    projectRoot:
+      '{{path}} はプロジェクト自体のフォルダです。名前の変更や削除はプロジェクト一覧から行ってください。',
     notFound: '{{path}}: ファイルまたはフォルダが見つかりません。',
     notDirectory: '{{path}} はフォルダではありません。',
     isDirectory: '{{path}} はフォルダです。cp と rm でフォルダを扱うには -r を付けます。',

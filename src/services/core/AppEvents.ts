@@ -11,6 +11,7 @@ export type DataScope =
   | 'packages'
   | 'sketches'
   | 'annotations'
+  | 'agent'
   | 'storage';
 
 interface EventPayloads {

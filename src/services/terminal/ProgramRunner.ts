@@ -1,7 +1,6 @@
 import type { ProcessHandle } from '@/platform/toolchain';
 
 import { AgentTokens } from '../agent/AgentTokens';
-import { throwIfCancelled } from '../core/cancellation';
 import type { CoreServices } from '../core/CoreServices';
 import type { CredentialService } from '../credentials/CredentialService';
 import type { PackageService } from '../dependencies/PackageService';
@@ -48,8 +47,9 @@ export class ProgramRunner {
 
     const run = () => this.runAuthenticated(request);
     const runLocked = changesPackages(request) ? () => this.withPackageLock(request, run) : run;
-    return backgroundWork.runWithHold(i18n.t('terminal:running', { command: tool, project: project.name }), () =>
-      tool === 'ssh' ? run() : this.withSavedFiles(project, runLocked),
+    return backgroundWork.runWithHold(
+      i18n.t('terminal:running', { command: tool, project: project.name }),
+      () => (tool === 'ssh' ? run() : this.withSavedFiles(project, runLocked)),
     );
   }
 
@@ -69,27 +69,21 @@ export class ProgramRunner {
     const { platform, credentials } = this.dependencies;
     const [agentToken, credentialSecrets] = await Promise.all([
       new AgentTokens(platform).findToken(project.id),
-      credentials.withAuthentication(({ secrets }) => Promise.resolve(secrets)),
+      credentials.listSecrets(),
     ]);
     return agentToken === null ? credentialSecrets : [agentToken, ...credentialSecrets];
   }
 
-  /** A build holds the lock for minutes, so an abort ends the wait at once. */
-  private async withPackageLock(request: ProgramRequest, task: () => Promise<number>): Promise<number> {
+  private withPackageLock(request: ProgramRequest, task: () => Promise<number>): Promise<number> {
     const { project, signal, onWaitForLock } = request;
     const noticeTimer = setTimeout(() => onWaitForLock?.(), LOCK_NOTICE_DELAY_MS);
-    let hasLock = false;
-    const abortedWait = new Promise<null>((resolve) => {
-      signal.addEventListener('abort', () => !hasLock && resolve(null));
-    });
-    const exit = this.dependencies.packages.withPackageLock(project, () => {
-      hasLock = true;
+    const runTask = () => {
       clearTimeout(noticeTimer);
       return task();
-    });
-    await Promise.race([exit, abortedWait]).finally(() => clearTimeout(noticeTimer));
-    throwIfCancelled(signal);
-    return exit;
+    };
+    return this.dependencies.packages
+      .withPackageLock(project, runTask, signal)
+      .finally(() => clearTimeout(noticeTimer));
   }
 
   /** Only git and ssh get the credentials: flutter and dart would hand their environment to project code. */

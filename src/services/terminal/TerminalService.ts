@@ -37,7 +37,11 @@ export class TerminalService {
     const { sessions = [], history = new CommandHistory() } = this.store.getState()[project.id] ?? {};
     if (sessions.length >= MAX_SESSION_COUNT) {
       const parameters = { maxCount: MAX_SESSION_COUNT };
-      throw new TerminalError('tooManySessions', `${project.name} has ${sessions.length} sessions`, parameters);
+      throw new TerminalError(
+        'tooManySessions',
+        `${project.name} has ${sessions.length} sessions`,
+        parameters,
+      );
     }
     const session: TerminalSession = new TerminalSession(this.dependencies, {
       project,
@@ -45,7 +49,9 @@ export class TerminalService {
       sessionNumber: (sessions.at(-1)?.sessionNumber ?? 0) + 1,
       onExit: () => void this.closeSession(project.id, session),
     });
-    this.store.setState({ [project.id]: { sessions: [...sessions, session], activeSession: session, history } });
+    this.store.setState({
+      [project.id]: { sessions: [...sessions, session], activeSession: session, history },
+    });
     return session;
   }
 
@@ -61,7 +67,8 @@ export class TerminalService {
     const terminal = this.store.getState()[projectId];
     if (!terminal) return;
     const sessions = terminal.sessions.filter((other) => other !== session);
-    const activeSession = terminal.activeSession === session ? (sessions.at(-1) ?? null) : terminal.activeSession;
+    const activeSession =
+      terminal.activeSession === session ? (sessions.at(-1) ?? null) : terminal.activeSession;
     this.store.setState({ [projectId]: { ...terminal, sessions, activeSession } });
     await session.interrupt();
   }

@@ -55,7 +55,9 @@ async function changeDirectory(args: string[], { files, setWorkingDirectory }: B
 }
 
 function printHistory(_args: string[], { history, print }: BuiltinContext): void {
-  print(history.map((line, index) => `${colorize('gray', String(index + 1).padStart(3))} ${line}\n`).join(''));
+  print(
+    history.map((line, index) => `${colorize('gray', String(index + 1).padStart(3))} ${line}\n`).join(''),
+  );
 }
 
 function printHelp(_args: string[], { i18n, print }: BuiltinContext): void {

@@ -41,7 +41,12 @@ export function TerminalField({ session, input, fieldRef, trailing, ...fieldProp
         {inputMode === 'stdin' ? (
           <Spinner size={16} color="highlight" />
         ) : (
-          <Text variant="code" color={isOnPty ? 'success' : 'highlight'} numberOfLines={1} style={styles.prompt}>
+          <Text
+            variant="code"
+            color={isOnPty ? 'success' : 'highlight'}
+            numberOfLines={1}
+            style={styles.prompt}
+          >
             {programName ?? basename(workingDirectory)}
           </Text>
         )}
@@ -70,7 +75,12 @@ export function TerminalField({ session, input, fieldRef, trailing, ...fieldProp
           />
           {/* Covers what was typed, which may be a password: the remote side decides what to echo. */}
           {isOnPty && (
-            <Pressable aria-hidden tabIndex={-1} onPress={() => fieldRef.current?.focus()} style={styles.cover}>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => fieldRef.current?.focus()}
+              style={styles.cover}
+            >
               <Text variant="callout" color="textTertiary" numberOfLines={1}>
                 {t('input.keystrokesHint')}
               </Text>

@@ -21,7 +21,13 @@ type Props = {
   onCopyOutput: () => void;
 };
 
-export function TerminalMenuButton({ projectId, session, otherSessions, onOpenSession, onCopyOutput }: Props) {
+export function TerminalMenuButton({
+  projectId,
+  session,
+  otherSessions,
+  onOpenSession,
+  onCopyOutput,
+}: Props) {
   const { t } = useTranslation('terminal');
   const { terminal } = useServices();
   const menu = useMenu();

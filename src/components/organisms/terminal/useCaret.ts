@@ -9,7 +9,8 @@ export function useCaret(text: string) {
 
   const fieldProps: Pick<TextInputProps, 'selection' | 'onSelectionChange'> = {
     selection: caret.isRequested && caret.text === text ? { start: index, end: index } : undefined,
-    onSelectionChange: ({ nativeEvent }) => setCaret({ index: nativeEvent.selection.end, text, isRequested: false }),
+    onSelectionChange: ({ nativeEvent }) =>
+      setCaret({ index: nativeEvent.selection.end, text, isRequested: false }),
   };
   const previousIndex = index - (Array.from(text.slice(0, index)).at(-1)?.length ?? 0);
   const nextIndex = index + (Array.from(text.slice(index))[0]?.length ?? 0);

@@ -4,11 +4,7 @@ import { useStore } from 'zustand';
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useTrustGate } from '@/components/organisms/common/useTrustGate';
 import type { Completion } from '@/services/terminal/completeLine';
-import {
-  getControlCharacter,
-  getEditSequence,
-  type TerminalKey,
-} from '@/services/terminal/keySequences';
+import { getControlCharacter, getEditSequence, type TerminalKey } from '@/services/terminal/keySequences';
 import type { TerminalSession } from '@/services/terminal/TerminalSession';
 
 import { useHistoryNavigation } from './useHistoryNavigation';
