@@ -27,7 +27,7 @@ export const agent = {
       'It can edit files, commit, push and run project code. That code has Pipit’s own access, including your other projects and keys. This turns off when you disconnect.',
   },
   untrusted: {
-    message: 'You have not trusted this project yet, so the agent cannot preview it or run its code.',
+    message: 'You have not trusted this project yet, so the agent cannot preview it or run commands in it.',
     action: 'Trust this project',
   },
   tabs: { label: 'Section', setup: 'Setup', activity: 'Activity' },

@@ -66,7 +66,10 @@ function createDevicePathReader(onOutput: (text: string) => void) {
   let bufferedText: string | null = '';
 
   function readChunk(chunk: string): void {
-    if (bufferedText === null) return onOutput(chunk);
+    if (bufferedText === null) {
+      onOutput(chunk);
+      return;
+    }
     bufferedText += chunk;
     if (!bufferedText.includes('\n')) return;
     resolveDevicePath(DEVICE_LINE_PATTERN.exec(bufferedText)?.[1] ?? null);

@@ -24,7 +24,9 @@ export function addDisplayOptions({ tool, args }: Program): Program {
   return { tool, args: ['-c', 'core.quotePath=false', ...colorArgs, ...args] };
 }
 
+/** git counts too: an imported repository brings its own hooks and configuration. */
 export function runsProjectCode(program: Program): boolean {
+  if (program.tool === 'git') return true;
   const [subcommand] = listDartSubcommands(program);
   return subcommand !== undefined && (!PASSIVE_SUBCOMMANDS.has(subcommand) || isPubRun(program));
 }

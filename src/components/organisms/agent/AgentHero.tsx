@@ -27,7 +27,10 @@ export function AgentHero({ connection }: Props) {
       <View style={styles.text}>
         <Text variant="title">{t(`status.${status}`)}</Text>
         <Text variant="callout" color="textSecondary">
-          {t(`status.${status}Detail`, { port: connection?.port, client: connection?.clientName })}
+          {t(`status.${status}Detail`, {
+            port: connection?.port ?? '',
+            client: connection?.clientName ?? '',
+          })}
         </Text>
       </View>
     </View>

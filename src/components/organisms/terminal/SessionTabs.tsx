@@ -58,7 +58,7 @@ function SessionTab({ session, isActive, onPress }: TabProps) {
       {programName !== null && <View style={styles.runningDot} />}
       <Text variant="callout" weight="semibold" color={isActive ? 'text' : 'textTertiary'}>
         {t(programName === null ? 'sessions.name' : 'sessions.runningName', {
-          name: programName,
+          name: programName ?? '',
           number: session.sessionNumber,
         })}
       </Text>

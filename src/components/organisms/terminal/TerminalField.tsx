@@ -33,7 +33,7 @@ export function TerminalField({ session, input, fieldRef, trailing, ...fieldProp
   const { workingDirectory, programName } = useStore(session.store);
   const { inputMode, text } = input;
   const isOnPty = inputMode === 'keystrokes';
-  const label = t(`input.${inputMode}`, { name: programName });
+  const label = t(`input.${inputMode}`, { name: programName ?? '' });
 
   return (
     <View style={styles.bar}>
@@ -63,7 +63,6 @@ export function TerminalField({ session, input, fieldRef, trailing, ...fieldProp
             cursorColor={colors.highlight}
             enterKeyHint="send"
             submitBehavior="submit"
-            blurOnSubmit={false}
             disableFullscreenUI
             onChangeText={input.changeText}
             onSubmitEditing={input.submitText}

@@ -38,25 +38,36 @@ export function useTerminalInput(projectId: string, session: TerminalSession) {
   }
 
   function submitText(): void {
-    if (isOnPty) return pressKey('enter');
-    if (inputMode === 'command') return runLine(line);
-    session.writeInput(`${line}\n`);
-    replaceLine('');
+    if (isOnPty) {
+      pressKey('enter');
+    } else if (inputMode === 'command') {
+      runLine(line);
+    } else {
+      session.writeInput(`${line}\n`);
+      replaceLine('');
+    }
   }
 
   function changeText(newText: string): void {
     const editSequence = getEditSequence(text, newText);
-    if (isControlArmed && editSequence.length === 1) return pressControlKey(editSequence);
-    if (!isOnPty) return replaceLine(newText);
-    session.writeInput(editSequence);
-    setSentText(newText);
+    if (isControlArmed && editSequence.length === 1) {
+      pressControlKey(editSequence);
+    } else if (isOnPty) {
+      session.writeInput(editSequence);
+      setSentText(newText);
+    } else {
+      replaceLine(newText);
+    }
   }
 
   function pressControlKey(character: string): void {
     setIsControlArmed(false);
     setSentText('');
-    if (isOnPty) return session.writeInput(getControlCharacter(character));
-    const letter = character.toLowerCase();
+    if (isOnPty) session.writeInput(getControlCharacter(character));
+    else applyShortcut(character.toLowerCase());
+  }
+
+  function applyShortcut(letter: string): void {
     if (letter === 'c') void session.interrupt();
     if (letter === 'c' || letter === 'u') replaceLine('');
     if (letter === 'd') session.closeInput();

@@ -21,6 +21,7 @@ const IDLE_TIMEOUT_MS = 120_000;
 const LINGER_MS = 1000;
 /** http-parser-js counts the whole slice that ends one request toward the next one's 80 KB header limit. */
 const PARSER_SLICE_BYTES = 16_384;
+const OVERSIZED_RESPONSE = createErrorResponse(413, `The request body exceeds ${MAX_BODY_BYTES} bytes.`);
 const CONTINUE_RESPONSE = Buffer.from('HTTP/1.1 100 Continue\r\n\r\n');
 
 type Phase = 'idle' | 'receiving' | 'handling' | 'closing';
@@ -83,9 +84,12 @@ export class HttpConnection {
     // A pipelined request is not served. Closing after the current response makes the client send it again.
     this.isKeptAlive = isKeptAlive && this.phase === 'receiving';
     if (this.phase !== 'receiving') return;
-    const refusal = this.handler.checkHead(head);
-    if (refusal) return this.refuse(refusal);
-    if (Number(head.headers.get('content-length')) > MAX_BODY_BYTES) return this.refuseOversizedBody();
+    const isOversized = Number(head.headers.get('content-length')) > MAX_BODY_BYTES;
+    const refusal = this.handler.checkHead(head) ?? (isOversized ? OVERSIZED_RESPONSE : null);
+    if (refusal) {
+      this.refuse(refusal);
+      return;
+    }
     if (head.headers.get('expect')?.toLowerCase() === '100-continue') this.sendBytes(CONTINUE_RESPONSE);
     this.incoming = { head, chunks: [], byteCount: 0 };
   }
@@ -94,7 +98,7 @@ export class HttpConnection {
     if (!this.incoming) return;
     this.incoming.chunks.push(chunk);
     this.incoming.byteCount += chunk.length;
-    if (this.incoming.byteCount > MAX_BODY_BYTES) this.refuseOversizedBody();
+    if (this.incoming.byteCount > MAX_BODY_BYTES) this.refuse(OVERSIZED_RESPONSE);
   }
 
   private handleRequestEnd(): void {
@@ -116,10 +120,6 @@ export class HttpConnection {
     this.sendBytes(serializeResponse(response, this.isKeptAlive));
     if (this.isKeptAlive) this.enterPhase('idle', IDLE_TIMEOUT_MS, () => this.close());
     else this.close();
-  }
-
-  private refuseOversizedBody(): void {
-    this.refuse(createErrorResponse(413, `The request body exceeds ${MAX_BODY_BYTES} bytes.`));
   }
 
   private refuse(response: HttpResponse): void {
