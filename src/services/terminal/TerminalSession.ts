@@ -4,6 +4,9 @@ import { createStore } from 'zustand/vanilla';
 import { isCancellation, throwIfCancelled } from '../core/cancellation';
 import { describeError } from '../core/describeError';
 import { pathExists } from '../core/files';
+import { classifySshFailure } from '../credentials/classifySshFailure';
+import type { HostKey } from '../credentials/Credential';
+import { UnknownHostError } from '../credentials/CredentialError';
 import type { TerminalSize } from '../process/pty';
 import { maskSecrets } from '../process/SecretMasker';
 import type { Project } from '../projects/Project';
@@ -11,7 +14,7 @@ import { colorize, RESET_MODES } from './ansi';
 import { builtins } from './builtins';
 import type { CommandHistory } from './CommandHistory';
 import { type Command, parseCommandLine } from './commandLine';
-import { BUILTIN_NAMES, type BuiltinName, isBuiltinName, isProgramName, PROGRAM_NAMES } from './commandNames';
+import { type BuiltinName, createUnknownCommandError, isBuiltinName, isProgramName } from './commandNames';
 import { completeLine, type Completion } from './completeLine';
 import { getKeySequence, type TerminalKey } from './keySequences';
 import { ProcessInput } from './ProcessInput';
@@ -20,6 +23,8 @@ import { addDisplayOptions, type Program, runsProjectCode, toProgram } from './p
 import { SessionFiles } from './SessionFiles';
 import { SessionOutput } from './SessionOutput';
 import { TerminalError } from './TerminalError';
+
+const MAX_FAILURE_LENGTH = 10_000;
 
 /** What typed text is: a command line, a line for a running command's stdin, or keystrokes for a PTY. */
 export type InputMode = 'command' | 'stdin' | 'keystrokes';
@@ -40,8 +45,12 @@ interface SessionOptions {
   onExit: () => void;
 }
 
-/** Resolves to whether the project's code may run. */
-type RequestTrust = () => Promise<boolean>;
+/** The questions that a command line may put to the user. Without one, the command fails instead. */
+interface Prompts {
+  /** Lets the user trust the project, if it is not trusted yet. */
+  requestTrust?: () => Promise<unknown>;
+  confirmHostKey?: (hostKey: HostKey) => Promise<boolean>;
+}
 
 /** One shell-like session: a working directory, its output, and at most one running command line. */
 export class TerminalSession {
@@ -76,10 +85,10 @@ export class TerminalSession {
   }
 
   /** Resolves when the line has finished. Failures are printed. A line is ignored while another runs. */
-  async runLine(line: string, requestTrust?: RequestTrust): Promise<void> {
+  async runLine(line: string, prompts: Prompts = {}): Promise<void> {
     if (this.job) return;
     const abortController = new AbortController();
-    const completion = this.runCommands(line, abortController.signal, requestTrust)
+    const completion = this.runCommands(line, abortController.signal, prompts)
       .catch((error: unknown) => this.printFailure(error))
       .finally(() => (this.job = null));
     this.job = { abortController, completion };
@@ -121,7 +130,7 @@ export class TerminalSession {
     return completeLine(line, this.createFiles());
   }
 
-  private async runCommands(line: string, signal: AbortSignal, requestTrust?: RequestTrust): Promise<void> {
+  private async runCommands(line: string, signal: AbortSignal, prompts: Prompts): Promise<void> {
     const secrets = await this.programs.listSecrets(this.options.project);
     const prompt = `${colorize('blue', basename(this.store.getState().workingDirectory))} $`;
     this.output.printLine(`${prompt} ${maskSecrets(line, secrets)}`);
@@ -134,7 +143,7 @@ export class TerminalSession {
       const { name, args } = command;
       if (isBuiltinName(name)) await this.runBuiltin(name, args, secrets);
       else if (!isProgramName(name)) throw createUnknownCommandError(maskSecrets(name, secrets));
-      else if ((await this.runProgram(toProgram(name, args), signal, requestTrust)) !== 0) return;
+      else if ((await this.runProgram(toProgram(name, args), signal, prompts)) !== 0) return;
     }
   }
 
@@ -154,15 +163,33 @@ export class TerminalSession {
     });
   }
 
-  private async runProgram(program: Program, signal: AbortSignal, requestTrust?: RequestTrust) {
+  private async runProgram(program: Program, signal: AbortSignal, prompts: Prompts): Promise<number> {
+    const { credentials, i18n } = this.dependencies;
+    if (runsProjectCode(program)) await prompts.requestTrust?.();
+    const startOffset = this.output.scrollback.getEndOffset();
+    let exitCode = await this.runProcess(program, signal);
+
+    // git has no terminal here on which ssh could ask about an unknown host.
+    if (exitCode !== 0 && program.tool === 'git') {
+      const failure = classifySshFailure(
+        this.output.scrollback.readSlice(startOffset, MAX_FAILURE_LENGTH).text,
+      );
+      if (failure instanceof UnknownHostError && (await prompts.confirmHostKey?.(failure.hostKey))) {
+        await credentials.knownHosts.trustHost(failure.hostKey);
+        exitCode = await this.runProcess(program, signal);
+      }
+    }
+    if (exitCode !== 0) this.output.printLine(colorize('red', i18n.t('terminal:exitCode', { exitCode })));
+    return exitCode;
+  }
+
+  private async runProcess(program: Program, signal: AbortSignal): Promise<number> {
     const { i18n } = this.dependencies;
-    // After a refusal, the runner's own check reports that the project is not trusted.
-    if (runsProjectCode(program)) await requestTrust?.();
     const isOnPty = program.tool === 'ssh';
     const input = (this.input = new ProcessInput());
     this.store.setState({ inputMode: isOnPty ? 'keystrokes' : 'stdin', programName: program.tool });
     try {
-      const exitCode = await this.programs.runProgram({
+      return await this.programs.runProgram({
         ...addDisplayOptions(program),
         project: this.options.project,
         workingDirectory: this.store.getState().workingDirectory,
@@ -172,8 +199,6 @@ export class TerminalSession {
         onStart: input.attachProcess,
         onWaitForLock: () => this.output.printLine(colorize('gray', i18n.t('terminal:waitingForLock'))),
       });
-      if (exitCode !== 0) this.output.printLine(colorize('red', i18n.t('terminal:exitCode', { exitCode })));
-      return exitCode;
     } finally {
       if (isOnPty) this.output.scrollback.append(RESET_MODES);
       this.input = null;
@@ -201,9 +226,4 @@ export class TerminalSession {
     const { rootDirectory } = this.options.project;
     return new SessionFiles(fileSystem, rootDirectory, this.store.getState().workingDirectory);
   }
-}
-
-function createUnknownCommandError(name: string): TerminalError {
-  const allowedNames = [...PROGRAM_NAMES, ...BUILTIN_NAMES].join(', ');
-  return new TerminalError('unknownCommand', `${name} is not an allowed command`, { name, allowedNames });
 }

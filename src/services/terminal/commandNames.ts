@@ -1,3 +1,5 @@
+import { TerminalError } from './TerminalError';
+
 export const PROGRAM_NAMES = ['flutter', 'dart', 'pub', 'git', 'ssh'] as const;
 
 export const BUILTIN_NAMES = [
@@ -26,4 +28,9 @@ export function isProgramName(name: string): name is ProgramName {
 
 export function isBuiltinName(name: string): name is BuiltinName {
   return BUILTIN_NAMES.some((builtinName) => builtinName === name);
+}
+
+export function createUnknownCommandError(name: string): TerminalError {
+  const allowedNames = [...PROGRAM_NAMES, ...BUILTIN_NAMES].join(', ');
+  return new TerminalError('unknownCommand', `${name} is not an allowed command`, { name, allowedNames });
 }

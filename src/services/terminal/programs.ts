@@ -5,7 +5,8 @@ import type { ProgramName } from './commandNames';
 const PASSIVE_SUBCOMMANDS = new Set(['help', 'doctor', 'devices', 'config', 'create', 'format', 'pub']);
 const PUB_SUBCOMMANDS_THAT_RUN_CODE = new Set(['run', 'global', 'test', 'pub']);
 const PACKAGE_SUBCOMMANDS = new Set(['pub', 'packages', 'clean', 'build']);
-const COLORED_GIT_SUBCOMMANDS = new Set(['status', 'log', 'diff', 'show', 'branch', 'grep', 'reflog']);
+/** Not `grep`, which colours parts of a word: that would split a secret and defeat masking. */
+const COLORED_GIT_SUBCOMMANDS = new Set(['status', 'log', 'diff', 'show', 'branch', 'reflog']);
 
 export interface Program {
   tool: Exclude<ProgramName, 'pub'>;

@@ -62,6 +62,7 @@ export function TerminalField({ session, input, fieldRef, trailing, ...fieldProp
             placeholderTextColor={colors.textTertiary}
             cursorColor={colors.highlight}
             enterKeyHint="send"
+            multiline
             submitBehavior="submit"
             disableFullscreenUI
             onChangeText={input.changeText}
@@ -123,14 +124,17 @@ const useStyles = createStyles(({ colors, radii, spacing, typography }) => ({
     gap: spacing.sm,
     paddingLeft: spacing.lg,
     paddingRight: 5,
-    borderRadius: radii.pill,
+    borderRadius: radii.group,
     backgroundColor: colors.surface,
   },
   prompt: { maxWidth: '32%' },
   fieldArea: { flex: 1 },
   field: {
     minHeight: 48,
-    padding: 0,
+    maxHeight: 96,
+    paddingHorizontal: 0,
+    paddingVertical: 14,
+    textAlignVertical: 'center',
     color: colors.text,
     fontFamily: typography.code.fontFamily,
     fontSize: typography.code.fontSize,

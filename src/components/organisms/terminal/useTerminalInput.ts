@@ -34,7 +34,7 @@ export function useTerminalInput(projectId: string, session: TerminalSession) {
     if (session.isBusy()) return;
     replaceLine('');
     historyNavigation.reset();
-    void session.runLine(commandLine, () => requestTrust(projectId));
+    void session.runLine(commandLine, { requestTrust: () => requestTrust(projectId) });
   }
 
   function submitText(): void {
@@ -50,7 +50,10 @@ export function useTerminalInput(projectId: string, session: TerminalSession) {
 
   function changeText(newText: string): void {
     const editSequence = getEditSequence(text, newText);
-    if (isControlArmed && editSequence.length === 1) {
+    // Some keyboards commit a line break where others report a submit.
+    if (newText.length === text.length + 1 && countLines(newText) > countLines(text)) {
+      submitText();
+    } else if (isControlArmed && editSequence.length === 1) {
       pressControlKey(editSequence);
     } else if (isOnPty) {
       session.writeInput(editSequence);
@@ -102,4 +105,8 @@ export function useTerminalInput(projectId: string, session: TerminalSession) {
     pressKey,
     pressControlKey,
   };
+}
+
+function countLines(text: string): number {
+  return text.split('\n').length;
 }
