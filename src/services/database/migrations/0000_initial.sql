@@ -1,3 +1,8 @@
+CREATE TABLE `agent_settings` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`port` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `git_credentials` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
