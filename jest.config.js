@@ -15,6 +15,8 @@ const [presetIgnorePattern, ...otherIgnorePatterns] = androidPreset.transformIgn
 module.exports = {
   // Many tests start real programs (git, keytool), which are slow on a busy machine.
   testTimeout: 120_000,
+  // A simulated app kill cannot clear the timers of the killed services, and they would keep Jest alive.
+  forceExit: true,
   projects: [
     {
       ...shared,
