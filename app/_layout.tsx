@@ -2,13 +2,12 @@ import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { useStore } from 'zustand';
 
 import { CrashScreen } from '@/components/organisms/common/CrashScreen';
 import { useStackOptions } from '@/components/organisms/common/useStackOptions';
 import { OverlayProvider } from '@/components/overlays/OverlayProvider';
+import { useIsSetUp } from '@/hooks/useIsSetUp';
 import { useNotificationRouting } from '@/hooks/useNotificationRouting';
-import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/theme/useTheme';
 
 // A link or a notification opens its screen above the tabs, so Back has somewhere to go.
@@ -20,7 +19,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
 export default function RootLayout() {
   const { scheme, colors } = useTheme();
-  const isSetUp = useStore(useServices().setup.store, ({ isComplete }) => isComplete);
+  const isSetUp = useIsSetUp();
   useNotificationRouting();
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors.background]);
 
@@ -28,12 +27,11 @@ export default function RootLayout() {
     <OverlayProvider>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" />
         <Stack.Protected guard={isSetUp}>
-          <Stack.Screen name="(tabs)" />
           <Stack.Screen name="projects/new" />
           <Stack.Screen name="projects/[projectId]" />
         </Stack.Protected>
-        <Stack.Screen name="setup" />
       </Stack>
     </OverlayProvider>
   );

@@ -17,4 +17,7 @@ async function controlDevice(assignments: string[]): Promise<void> {
   if (!response.ok) process.exitCode = 1;
 }
 
-void controlDevice(process.argv.slice(2));
+controlDevice(process.argv.slice(2)).catch((error: unknown) => {
+  console.error(`${String(error)}. Is "npm run dev" running on port ${HOST_PORT}?`);
+  process.exitCode = 1;
+});

@@ -2,6 +2,7 @@ type ProjectPage = 'build' | 'builds' | 'git' | 'dependencies' | 'manifest' | 's
 
 /** The routes that one feature opens in another. */
 export const routes = {
+  setup: '/setup',
   projects: '/',
   builds: '/builds',
   keys: '/keys',

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import Folder from 'lucide-react-native/icons/folder';
 import Hammer from 'lucide-react-native/icons/hammer';
@@ -7,10 +7,13 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 
 import { TabBar } from '@/components/molecules/TabBar';
+import { useIsSetUp } from '@/hooks/useIsSetUp';
 import { routes } from '@/routes';
 
 export default function TabsLayout() {
   const { t } = useTranslation();
+  if (!useIsSetUp()) return <Redirect href={routes.setup} />;
+
   const tabs = [
     { value: 'index', label: t('tabs.projects'), icon: Folder },
     { value: 'builds', label: t('tabs.builds'), icon: Hammer },

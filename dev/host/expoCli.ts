@@ -2,6 +2,7 @@ import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { createProxyServer } from 'http-proxy-3';
@@ -21,13 +22,24 @@ const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
+/** Notices that need no action: this project supports Node 20 and needs no web set-up. */
+const STARTUP_NOTICE_PATTERN = /^$|is outdated and unsupported|nodejs\.org|Skipping web setup/;
+
 function spawnExpo(args: string[]): ChildProcess {
-  return spawn(process.execPath, ['--dns-result-order=ipv4first', require.resolve('expo/bin/cli'), ...args], {
-    cwd: DEV_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-    // Its standard output advertises a URL that works only through the dev host.
-    stdio: ['ignore', 'ignore', 'inherit'],
+  const expo = spawn(
+    process.execPath,
+    ['--dns-result-order=ipv4first', require.resolve('expo/bin/cli'), ...args],
+    {
+      cwd: DEV_DIRECTORY,
+      env: { ...process.env, ...EXPO_ENVIRONMENT },
+      // Its standard output advertises a URL that works only through the dev host.
+      stdio: ['ignore', 'ignore', 'pipe'],
+    },
+  );
+  createInterface(expo.stderr).on('line', (line) => {
+    if (!STARTUP_NOTICE_PATTERN.test(line)) console.error(line);
   });
+  return expo;
 }
 
 /** Writes the production web build of the dev entry to `EXPORT_DIRECTORY`. */
@@ -48,9 +60,11 @@ export async function startExpoServer(): Promise<AppSource> {
     await delay(200);
   }
   const proxy = createProxyServer({ target: url });
+  // A closed tab resets its connections, which must not end the host.
+  proxy.on('error', (_error, _request, connection) => connection.destroy());
   return {
-    handleRequest: (request, response) => proxy.web(request, response, () => response.destroy()),
-    handleUpgrade: (request, socket, head) => proxy.ws(request, socket, head, () => socket.destroy()),
+    handleRequest: (request, response) => proxy.web(request, response),
+    handleUpgrade: (request, socket, head) => proxy.ws(request, socket, head),
   };
 }
 

@@ -53,6 +53,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     backgroundColor: colors.sunken,
     overflow: 'hidden',
   },
-  code: { flex: 1, padding: spacing.lg },
+  code: { minWidth: 0, flex: 1, padding: spacing.lg },
   copy: { padding: spacing.sm },
 }));
