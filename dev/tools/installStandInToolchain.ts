@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import { mkdir, rm, symlink, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
@@ -99,9 +98,7 @@ async function installStandInSdk(
     pubCacheDirectory,
     toolPaths: {
       flutter: await installLauncher('flutter', binDirectory),
-      apksigner: existsSync(join(__dirname, 'apksigner/main.ts'))
-        ? await installLauncher('apksigner', binDirectory)
-        : undefined,
+      apksigner: await installLauncher('apksigner', binDirectory),
       dart: findExecutable('dart'),
     },
     environment: { PUB_HOSTED_URL: registryUrl, PIPIT_TOOLS_DIRECTORY: __dirname },

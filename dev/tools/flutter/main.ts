@@ -12,6 +12,8 @@ const COMMANDS: Record<string, CommandHandler> = {
   '-h': printHelp,
   analyze: runAnalyze,
   attach: async (args) => (await import('./preview/previewCommands')).runAttachCommand(args),
+  'build apk': async (args) => (await import('./build/runBuild')).runBuild('apk', args),
+  'build appbundle': async (args) => (await import('./build/runBuild')).runBuild('aab', args),
   'build bundle': async (args) => (await import('./preview/previewCommands')).runBuildBundleCommand(args),
   clean: runClean,
   create: runCreate,
