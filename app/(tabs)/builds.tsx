@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { BuildHistoryPane } from '@/components/organisms/build/history/BuildHistoryPane';
+import { SelectBuildsButton } from '@/components/organisms/build/history/SelectBuildsButton';
+import { useBuildSelection } from '@/components/organisms/build/history/useBuildSelection';
+import { RootScreen } from '@/components/templates/RootScreen';
+
+export default function BuildsRoute() {
+  const { t } = useTranslation('build');
+  const selection = useBuildSelection();
+  return (
+    <RootScreen
+      layout="fill"
+      title={t('history.title')}
+      action={<SelectBuildsButton selection={selection} />}
+    >
+      <BuildHistoryPane selection={selection} />
+    </RootScreen>
+  );
+}
