@@ -3,6 +3,45 @@ CREATE TABLE `agent_settings` (
 	`port` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `build_options` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`options` text NOT NULL,
+	`linked_key_id` text,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `builds` (
+	`number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`project_id` text NOT NULL,
+	`status` text NOT NULL,
+	`mode` text NOT NULL,
+	`format` text NOT NULL,
+	`flavor` text,
+	`entry_file` text NOT NULL,
+	`dart_defines` text NOT NULL,
+	`heap_mb` integer,
+	`signing_key_id` text,
+	`key_alias` text,
+	`key_sha256` text,
+	`version_name` text,
+	`version_code` integer,
+	`gradle_version_override` text,
+	`git` text,
+	`stages` text,
+	`failure` text,
+	`output_path` text,
+	`size_bytes` integer,
+	`size_breakdown` text,
+	`log_path` text NOT NULL,
+	`log_summary` text,
+	`started_at` integer NOT NULL,
+	`finished_at` integer,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `builds_id_unique` ON `builds` (`id`);--> statement-breakpoint
+CREATE INDEX `builds_project_index` ON `builds` (`project_id`,`number`);--> statement-breakpoint
 CREATE TABLE `git_credentials` (
 	`id` text PRIMARY KEY NOT NULL,
 	`type` text NOT NULL,
