@@ -1,3 +1,6 @@
+import type { ManifestIssue } from '@/services/pubspec/manifestFields';
+import type { PubspecErrorCode } from '@/services/pubspec/PubspecError';
+
 export const manifest = {
   title: 'Manifest',
   modes: { label: 'View', form: 'Form', raw: 'YAML' },
@@ -15,11 +18,12 @@ export const manifest = {
     'The same lines were changed elsewhere while you were editing. Which version do you want to keep?',
   keepMine: 'Keep my version',
   keepTheirs: 'Keep the other version',
-  missingFileTitle: 'This project has no pubspec.yaml',
-  missingFileMessage: 'Restore it from Git, or create it in Files.',
-  raw: { label: 'pubspec.yaml', goToLine: 'Go to line {{lineNumber}}' },
+  missingManifestTitle: 'This project has no pubspec.yaml',
+  missingManifestMessage: 'Restore it from Git, or create it in Files.',
+  rawLabel: 'pubspec.yaml',
+  add: 'Add',
+  missingFile: 'Not found in the project. The build will fail.',
   about: {
-    title: 'App',
     name: 'Name',
     nameHint: 'Imports that start with package:{{name}}/ must be changed to match.',
     description: 'Description',
@@ -33,10 +37,8 @@ export const manifest = {
     dependencies: 'Dependencies',
     dev_dependencies: 'Dev dependencies',
     empty: 'None yet.',
-    add: 'Add',
     addLabel: { dependencies: 'Add dependency', dev_dependencies: 'Add dev dependency' },
     packageName: 'Package name',
-    next: 'Next',
     constraint: 'Version constraint',
     constraintHint: 'For example ^1.2.0, or any.',
     apply: 'Apply',
@@ -45,8 +47,6 @@ export const manifest = {
     title: 'Assets',
     empty: 'Images and other files that ship with the app.',
     addLabel: 'Add asset',
-    missing: 'Missing',
-    missingHint: 'Not found in the project. The build fails until it is added or removed.',
     wholeFolder: 'Every file in this folder',
   },
   fonts: {
@@ -56,8 +56,6 @@ export const manifest = {
     family: 'Family name',
     familyHint: 'The name that you pass to fontFamily.',
     weight: 'Weight',
-    style: 'Style',
-    normal: 'Normal',
     italic: 'Italic',
   },
   picker: {
@@ -77,7 +75,7 @@ export const manifest = {
     constraintFormat: 'Use a constraint like ^1.2.0 or >=1.2.0 <2.0.0.',
     sdkLowerBound: 'Give the lowest supported version, like ^3.12.0.',
     duplicate: 'This package is already listed.',
-  },
+  } satisfies Record<ManifestIssue, string>,
   errors: {
     invalidYaml: 'Line {{lineNumber}} of pubspec.yaml is not valid YAML: {{detail}}',
     missingName: 'pubspec.yaml needs a name.',
@@ -86,5 +84,5 @@ export const manifest = {
     unsupportedEdit:
       '“{{field}}” is written in a way that Pipit cannot change safely. Edit line {{lineNumber}} as YAML.',
     editConflict: 'The same lines of pubspec.yaml were changed elsewhere.',
-  },
+  } satisfies Record<PubspecErrorCode, string>,
 } as const;

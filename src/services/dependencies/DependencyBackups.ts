@@ -5,9 +5,10 @@ import { readTextIfExists } from '../core/files';
 import type { EditorService } from '../editor/EditorService';
 import type { Project } from '../projects/Project';
 import type { ProjectService } from '../projects/ProjectService';
+import { getManifestPath } from '../pubspec/getManifestPath';
 import { DependencyError } from './DependencyError';
 import { listVersionChanges, parseLockFile } from './lockFile';
-import { getManifestPath, readLockText, writeLockText } from './pubFiles';
+import { readLockText, writeLockText } from './pubFiles';
 import { dependencyBackupsTable as table } from './schema';
 
 export type DependencyBackup = typeof table.$inferSelect;

@@ -1,19 +1,19 @@
-import { CommonError } from '../core/AppError';
 import { isCancellation, throwIfCancelled } from '../core/cancellation';
 import type { CoreServices } from '../core/CoreServices';
 import { createOfflineError } from '../core/NetworkStatus';
 import type { EditorService } from '../editor/EditorService';
 import type { Project } from '../projects/Project';
 import { removeDependency, setDependencyConstraint } from '../pubspec/editPubspec';
+import { getManifestPath } from '../pubspec/getManifestPath';
 import { type DependencySection, parsePubspec } from '../pubspec/pubspec';
 import type { DependencyBackups } from './DependencyBackups';
 import { DependencyError } from './DependencyError';
 import { parseLockFile } from './lockFile';
 import { findDeclaration, type PackageUpdate, parsePackageUpdates } from './packageUpdates';
 import { createPubError, type PubFailure } from './pubFailure';
-import { getManifestPath, readLockText, writeLockText } from './pubFiles';
+import { readLockText, writeLockText } from './pubFiles';
 import type { PubOptions, PubRunner } from './PubRunner';
-import { dependencyNameSchema, type RegistryClient } from './RegistryClient';
+import { dependencyNameSchema, isOfflineError, type RegistryClient } from './RegistryClient';
 
 /** Any package shows whether the registry answers. Every new project depends on this one. */
 const PROBE_PACKAGE_NAME = 'cupertino_icons';
@@ -134,7 +134,7 @@ export class DependencyCommands {
     const controller = new AbortController();
     options.signal?.addEventListener('abort', () => controller.abort());
     registry.getPackage(PROBE_PACKAGE_NAME, controller.signal).catch((error: unknown) => {
-      if (error instanceof CommonError && error.code === 'offline') controller.abort();
+      if (isOfflineError(error)) controller.abort();
     });
     try {
       return await task({ ...options, signal: controller.signal });

@@ -1,6 +1,6 @@
 import { AppError, type ErrorParameters } from '../core/AppError';
 
-type DependencyErrorCode =
+export type DependencyErrorCode =
   | 'alreadyAdded'
   | 'backupNotFound'
   | 'cacheBusy'

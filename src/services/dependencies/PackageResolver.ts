@@ -7,10 +7,11 @@ import type { CoreServices } from '../core/CoreServices';
 import { readTextIfExists } from '../core/files';
 import type { Project } from '../projects/Project';
 import type { ProjectService } from '../projects/ProjectService';
+import { getManifestPath } from '../pubspec/getManifestPath';
 import { isResolutionCurrent } from './isResolutionCurrent';
 import type { PackageLocks } from './PackageLocks';
 import type { PubFailure } from './pubFailure';
-import { getManifestPath, readLockText } from './pubFiles';
+import { readLockText } from './pubFiles';
 import type { PubOptions, PubRunner } from './PubRunner';
 
 const RESOLUTION_INPUT_NAMES = new Set(['pubspec.yaml', 'pubspec_overrides.yaml', 'pubspec.lock']);
@@ -61,9 +62,10 @@ export class PackageResolver {
       if (isCurrent || inputs === null) this.unresolvedInputs.delete(project.id);
       else this.unresolvedInputs.set(project.id, inputs);
       events.emit('filesChanged', { projectId: project.id });
+      events.emit('dataChanged', { scope: 'packages' });
       return this.publishState(project.id, failure ? { status: 'failed', failure } : { status: 'resolved' });
     } catch (error) {
-      this.store.setState({ [project.id]: undefined });
+      this.clearState(project.id);
       throw error;
     }
   }
@@ -91,6 +93,10 @@ export class PackageResolver {
   retryResolve(projectId: string): void {
     this.unresolvedInputs.delete(projectId);
     this.scheduleResolve(projectId);
+  }
+
+  clearState(projectId: string): void {
+    this.store.setState({ [projectId]: undefined });
   }
 
   private async resolveChangedInputs(projectId: string, signal: AbortSignal): Promise<void> {

@@ -1,6 +1,7 @@
 import axios, { isAxiosError } from 'axios';
 import { z } from 'zod';
 
+import { CommonError } from '../core/AppError';
 import { throwIfCancelled } from '../core/cancellation';
 import { createOfflineError, type NetworkStatus } from '../core/NetworkStatus';
 import { DependencyError } from './DependencyError';
@@ -36,6 +37,10 @@ export interface RegistryPackage {
   dependencyNames: string[];
   isPlugin: boolean;
   isDiscontinued: boolean;
+}
+
+export function isOfflineError(error: unknown): boolean {
+  return error instanceof CommonError && error.code === 'offline';
 }
 
 /** Reads the Dart package registry. Offline, slow and refused requests all reject with `offline`. */

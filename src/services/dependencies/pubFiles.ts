@@ -31,10 +31,6 @@ export interface PackageConfig {
   packages: Map<string, { directory: string; languageVersion: string | null }>;
 }
 
-export function getManifestPath({ appDirectory }: Project): string {
-  return join(appDirectory, 'pubspec.yaml');
-}
-
 /** Null when the directory has no valid pubspec. */
 export async function readPubspec(fileSystem: FileSystem, directory: string): Promise<Pubspec | null> {
   const text = await readTextIfExists(fileSystem, join(directory, 'pubspec.yaml'));

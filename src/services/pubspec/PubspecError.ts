@@ -1,6 +1,7 @@
 import { AppError, type ErrorParameters } from '../core/AppError';
 
-type PubspecErrorCode = 'invalidYaml' | 'missingName' | 'invalidField' | 'tooLarge' | 'unsupportedEdit';
+export type PubspecErrorCode =
+  'editConflict' | 'invalidYaml' | 'missingName' | 'invalidField' | 'tooLarge' | 'unsupportedEdit';
 
 export class PubspecError extends AppError<PubspecErrorCode> {
   /** 1-based. It is 1 when the error concerns the whole file. */

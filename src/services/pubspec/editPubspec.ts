@@ -55,9 +55,8 @@ export function addAsset(text: string, assetPath: string): string {
   return assets.includes(assetPath) ? text : setYamlValue(text, [...ASSETS_PATH, assets.length], assetPath);
 }
 
-export function removeAsset(text: string, assetPath: string): string {
-  const { assets } = parsePubspec(text);
-  return removeListItem(text, ASSETS_PATH, assets.indexOf(assetPath), assets.length);
+export function removeAsset(text: string, index: number): string {
+  return removeListItem(text, ASSETS_PATH, index, parsePubspec(text).assets.length);
 }
 
 /** Adds the file to `family`, which is created when the pubspec does not have it. */

@@ -19,6 +19,7 @@ import { findLineNumber, parseYamlDocument, type YamlPath } from './yamlDocument
 import {
   formatFlowItems,
   formatScalar,
+  getByteOrderMark,
   getColumn,
   getDashOffset,
   getEnd,
@@ -33,8 +34,6 @@ import {
 } from './yamlLayout';
 
 // The yaml library reformats the whole file when it prints a document, so these edits splice the source text.
-
-export const BYTE_ORDER_MARK = '\uFEFF';
 
 type Collection = YAMLMap | YAMLSeq;
 /** Makes one change in `document` and returns `text` with the same change, or null when it cannot. */
@@ -80,7 +79,7 @@ export function removeYamlValue(text: string, path: YamlPath): string {
 
 /** Accepts the edited text only if it reads back as the edited document, so an odd layout is never corrupted. */
 function applyEdit(text: string, path: YamlPath, edit: Edit): string {
-  const prefix = text.startsWith(BYTE_ORDER_MARK) ? BYTE_ORDER_MARK : '';
+  const prefix = getByteOrderMark(text);
   const source = text.slice(prefix.length);
   const document = parseYamlDocument(source);
   const lineNumber = findLineNumber(source, document, path);

@@ -9,7 +9,11 @@ export function spliceText(text: string, start: number, end: number, replacement
   return text.slice(0, start) + replacement + text.slice(end);
 }
 
-function getLineEnding(text: string): string {
+export function getByteOrderMark(text: string): string {
+  return text.startsWith('\uFEFF') ? '\uFEFF' : '';
+}
+
+export function getLineEnding(text: string): string {
   return /\r?\n/.exec(text)?.[0] ?? '\n';
 }
 
