@@ -22,7 +22,7 @@ export interface VersionChange {
 }
 
 const ENTRY_PATTERN = /^ {2}["']?([\w.]+)["']?:\r?\n((?: {4}.*\r?\n?)+)/gm;
-const FIELD_PATTERN = /^ +(version|source|dependency|url|ref|resolved-ref): ["']?(.*?)["']?\r?$/gm;
+const FIELD_PATTERN = /^ +(version|source|dependency|url|ref|resolved-ref): (["']?)(.*)\2\r?$/gm;
 
 /**
  * Reads the fixed layout that pub writes. The Installed list reads every project's lock file, and a general
@@ -32,7 +32,7 @@ export function parseLockFile(text: string | null): LockFile {
   const lockFile: LockFile = new Map();
   for (const [, name = '', body = ''] of (text ?? '').matchAll(ENTRY_PATTERN)) {
     const fields: Partial<Record<string, string>> = {};
-    for (const [, key = '', value] of body.matchAll(FIELD_PATTERN)) fields[key] = value;
+    for (const [, key = '', , value] of body.matchAll(FIELD_PATTERN)) fields[key] = value;
     const { version = '', source = '', dependency = '', url = null, ref = null } = fields;
     lockFile.set(name, {
       name,
