@@ -91,8 +91,8 @@ test('remembers a dragged pane width after a restart', async ({ app, page }) => 
   await splitter.hover();
   await page.mouse.down();
   await page.mouse.move(360, 400, { steps: 10 });
-  await expect(splitter).toHaveAttribute('aria-valuenow', '360');
   await page.mouse.up();
+  await expect(splitter).toHaveAttribute('aria-valuenow', '360');
 
   await app.open(routes.workspace(project.id));
 

@@ -64,7 +64,7 @@ function connectServices(core: CoreServices) {
     projectCreator: new ProjectCreator({ ...core, projects, git }),
     projectArchives: new ProjectArchives({ ...core, projects, editor }),
     projectFiles: new ProjectFiles({ ...core, editor }),
-    setup: new SetupService({ ...core, signing }),
+    setup: new SetupService({ ...core, signing, builds }),
     handoff: new HandoffService(core),
     terminal: new TerminalService({ ...core, projects, editor, packages, credentials }),
     agent: new AgentService({ ...core, projects, search, editor, analysis, packages, credentials, preview }),

@@ -18,12 +18,12 @@ const settingsSchema = z.object({
   isFilesPaneOpen: z.boolean().catch(true),
   isPreviewPaneOpen: z.boolean().catch(true),
   isBottomPaneOpen: z.boolean().catch(true),
-  /** Sizes in dp of the tablet workspace's panes. */
-  filesPaneWidth: z.number().positive().catch(260),
-  previewPaneWidth: z.number().positive().catch(380),
-  bottomPaneHeight: z.number().positive().catch(200),
+  /** Sizes in dp of the tablet workspace's panes, as dragged. The layout clamps them to the window. */
+  filesPaneWidth: z.number().catch(260),
+  previewPaneWidth: z.number().catch(380),
+  bottomPaneHeight: z.number().catch(200),
   /** The share of the phone workspace's height that the preview takes below the code. */
-  previewSplitRatio: z.number().min(0).max(1).catch(0.48),
+  previewSplitRatio: z.number().catch(0.48),
   hasSeenUninstallReminder: z.boolean().catch(false),
   hasSeenHandoffExplanation: z.boolean().catch(false),
   /** The id of the app that Open APK uses without asking. */

@@ -36,8 +36,11 @@ export function NewProjectForm({ existingProjects }: Props) {
   };
   const form = useForm({
     defaultValues,
-    // A callback of `mutate` does not run once the user has left the screen.
-    onSubmit: ({ value }) => creation.mutate(value, { onSuccess: (project) => void openNewProject(project) }),
+    // `onSuccess` does not run once the user has left the screen. A failure shows through `creation.error`.
+    onSubmit: ({ value }) =>
+      Promise.allSettled([
+        creation.mutateAsync(value, { onSuccess: (project) => void openNewProject(project) }),
+      ]),
   });
   const { name, orgId } = useSelector(form.store, (state) => state.values);
 

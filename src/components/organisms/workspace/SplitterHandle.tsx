@@ -10,6 +10,7 @@ import { createStyles } from '@/theme/createStyles';
 import type { Splitter } from './workspaceLayout';
 
 type Props = { splitter: Splitter };
+type Pointer = { absoluteX: number; absoluteY: number };
 
 const GRIP_LENGTH = 96;
 const GRIP_THICKNESS = 24;
@@ -26,18 +27,17 @@ export function SplitterHandle({ splitter: { setting, frame, value, valuePerDp }
   const dragStart = useRef({ value, position: 0 });
   const saveValue = (newValue: number) =>
     void settings.updateSettings({ [setting]: newValue }).catch(showError);
+  const getPosition = ({ absoluteX, absoluteY }: Pointer) => (isVertical ? absoluteX : absoluteY);
+  const getDraggedValue = (pointer: Pointer) =>
+    dragStart.current.value + (getPosition(pointer) - dragStart.current.position) * valuePerDp;
 
   const pan = usePanGesture({
     runOnJS: true,
-    onBegin: ({ absoluteX, absoluteY }) => {
-      dragStart.current = { value, position: isVertical ? absoluteX : absoluteY };
+    onBegin: (pointer) => {
+      dragStart.current = { value, position: getPosition(pointer) };
     },
-    onUpdate: ({ absoluteX, absoluteY }) => {
-      const distance = (isVertical ? absoluteX : absoluteY) - dragStart.current.position;
-      settings.store.setState({ [setting]: dragStart.current.value + distance * valuePerDp });
-    },
-    // `value` has been through the layout, so it is within the pane's limits.
-    onDeactivate: () => saveValue(value),
+    onUpdate: (pointer) => settings.store.setState({ [setting]: getDraggedValue(pointer) }),
+    onDeactivate: (pointer) => saveValue(getDraggedValue(pointer)),
   });
 
   const width = isVertical ? GRIP_THICKNESS : GRIP_LENGTH;
