@@ -1,13 +1,15 @@
 import { z } from 'zod';
 
 import type { MachineClient } from './MachineClient';
-import type { Point, WidgetTree } from './widgetTree';
-import { widgetTreeSchema } from './widgetTree';
+import type { Point, PreviewWidget, WidgetTree } from './widgetTree';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const OUTPUT_TIMEOUT_MS = 3000;
 
-const screenshotSchema = z.object({ width: z.number(), height: z.number(), pngBase64: z.string() });
+const viewSchema = z.object({ width: z.number(), height: z.number() });
+const screenshotSchema = viewSchema.extend({ pngBase64: z.string() });
+// Pipit's own Dart code writes the widgets, and validating thousands of them would block the UI.
+const widgetTreeSchema = viewSchema.extend({ widgets: z.custom<PreviewWidget[]>(Array.isArray) });
 const outputSchema = z.object({
   entries: z.array(z.object({ id: z.number(), level: z.enum(['log', 'error']), text: z.string() })),
 });

@@ -1,27 +1,22 @@
-import { z } from 'zod';
+import type { SourceLocation } from './sourceLocations';
 
-export const widgetTreeSchema = z.object({
-  width: z.number(),
-  height: z.number(),
-  widgets: z.array(
-    z.object({
-      id: z.number(),
-      parentId: z.number().nullable(),
-      type: z.string(),
-      /** A Text's string, a button's tooltip or a field's label. */
-      text: z.string().nullable(),
-      bounds: z.object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() }),
-      location: z.object({ path: z.string(), lineNumber: z.number(), columnNumber: z.number() }),
-    }),
-  ),
-});
+export interface PreviewWidget {
+  /** Stays the same for as long as the widget is mounted. */
+  id: number;
+  parentId: number | null;
+  type: string;
+  /** A Text's string, a button's tooltip or a field's label. */
+  text: string | null;
+  bounds: { x: number; y: number; width: number; height: number };
+  location: SourceLocation;
+}
 
-/**
- * The view's size and the visible widgets that the project's own files create, parents first.
- * Lengths are in logical pixels, and `location.path` is relative to the app directory.
- */
-export type WidgetTree = z.infer<typeof widgetTreeSchema>;
-export type PreviewWidget = WidgetTree['widgets'][number];
+/** The view's size and the visible widgets that the project's own files create, parents first, in logical pixels. */
+export interface WidgetTree {
+  width: number;
+  height: number;
+  widgets: PreviewWidget[];
+}
 
 export interface Point {
   x: number;
@@ -45,10 +40,10 @@ export function listAncestors(widgets: PreviewWidget[], widget: PreviewWidget): 
   // Parents precede their children, so one backward pass meets every ancestor.
   for (const candidate of [...widgets].reverse()) {
     if (candidate.id !== parentId) continue;
-    ancestors.unshift(candidate);
+    ancestors.push(candidate);
     parentId = candidate.parentId;
   }
-  return ancestors;
+  return ancestors.reverse();
 }
 
 export function listChildren(widgets: PreviewWidget[], widget: PreviewWidget): PreviewWidget[] {
