@@ -50,17 +50,20 @@ export async function runPreview(page: Page): Promise<void> {
   await waitUntilLaidOut(page);
 }
 
-/** Waits until the stand-in app has drawn a frame at its view's size. */
+/** Waits until the app, stand-in or real, has drawn a frame at its view's size. */
 export async function waitUntilLaidOut(page: Page): Promise<void> {
-  const svg = getAppFrame(page).locator('svg');
-  await expect.poll(() => svg.evaluate(({ clientHeight }) => clientHeight - window.innerHeight)).toBe(0);
+  const root = getAppFrame(page).locator('body > svg, flutter-view');
+  await expect.poll(() => root.evaluate(({ clientHeight }) => clientHeight - window.innerHeight)).toBe(0);
 }
 
-/** Turns Inspect mode on and taps the centre of the App template's button. */
+/** Taps where the App template's button is, whatever lies over it. */
+export async function tapIncrementButton(page: Page): Promise<void> {
+  await waitUntilLaidOut(page);
+  const { right, bottom } = await page.locator('iframe').evaluate((frame) => frame.getBoundingClientRect());
+  await page.mouse.click(right - 44, bottom - 44);
+}
+
 export async function inspectIncrementButton(page: Page): Promise<void> {
   await page.getByRole('button', { name: /^(Inspect|インスペクト)$/ }).click();
-  const surface = page.getByRole('img', { name: /^(Inspected app|インスペクト中のアプリ)$/ });
-  await waitUntilLaidOut(page);
-  const { width, height } = await surface.evaluate((element) => element.getBoundingClientRect());
-  await surface.click({ position: { x: width - 44, y: height - 44 } });
+  await tapIncrementButton(page);
 }
