@@ -191,6 +191,6 @@ test('the Web preview opens its loopback address in the browser', async ({ app, 
   await chooseOption(page, 'Open in browser');
 
   await expect
-    .poll(() => app.system.openedUrls)
-    .toEqual([expect.stringMatching(/^http:\/\/127\.0\.0\.1:\d+\//)]);
+    .poll(() => app.system.eventLog)
+    .toContainEqual({ kind: 'urlOpened', url: expect.stringMatching(/^http:\/\/127\.0\.0\.1:\d+\//) });
 });

@@ -63,7 +63,7 @@ export const preview = {
     },
   },
   failedTitle: 'The app did not start',
-  crashed: { title: 'The app stopped unexpectedly', message: 'Your code is safe. Run it again to continue.' },
+  crashed: { title: 'The app stopped unexpectedly', message: 'Run it again to continue.' },
   notices: {
     compileError_one: 'Compile error',
     compileError_other: '{{count}} compile errors',

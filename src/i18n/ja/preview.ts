@@ -66,7 +66,7 @@ export const preview: Translation<typeof source> = {
   failedTitle: 'アプリを起動できませんでした',
   crashed: {
     title: 'アプリが予期せず終了しました',
-    message: 'コードに影響はありません。もう一度実行してください。',
+    message: 'もう一度実行してください。',
   },
   notices: {
     compileError_other: 'コンパイルエラー {{count}} 件',

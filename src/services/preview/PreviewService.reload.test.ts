@@ -86,6 +86,18 @@ test('a save during the launch is loaded once the app runs', async () => {
   expect(await listTexts()).toContain('Taps');
 });
 
+test('a successful reload removes the previous compile error from the console', async () => {
+  const { editMain, emitSave, listConsoleEntries } = await createRunningFixture('engine');
+  await editMain(`'${CAPTION}'`, 'missingName');
+  await emitSave();
+  expect(listConsoleEntries()).toHaveLength(1);
+  await editMain('missingName', "'Taps'");
+
+  await emitSave();
+
+  expect(listConsoleEntries()).toEqual([]);
+});
+
 test('saving a file that is not Dart reloads nothing', async () => {
   const { emitSave, project, getState } = await createRunningFixture('engine');
 

@@ -141,7 +141,7 @@ export class PreviewSession {
 
   private reportStartFailure(error: unknown): void {
     const output = error instanceof ToolOutputError ? error.output : '';
-    if (output !== '') this.appendToConsole([{ level: 'error', text: output }]);
+    if (output !== '') this.appendToConsole([{ level: 'error', text: output, isFromTool: true }]);
     void this.stop({ phase: 'failed', error, compileErrors: parseCompileErrors(output) });
   }
 
@@ -175,8 +175,9 @@ export class PreviewSession {
     const report = reloadApp(this.client, isFullRestart);
     this.setState({ status: { phase: 'reloading', isFullRestart } });
     const { outcome, output } = await report;
+    if (this.isActive()) this.options.appConsole.removeToolOutput();
     if (['compileError', 'rejected', 'failed'].includes(outcome.kind) && output !== '') {
-      this.appendToConsole([{ level: 'error', text: output }]);
+      this.appendToConsole([{ level: 'error', text: output, isFromTool: true }]);
     }
     this.setState({ status: { phase: 'running' }, lastReload: outcome });
     return outcome;

@@ -21,6 +21,7 @@ function describeRunningApp(t: TFunction<'preview'>, state: PreviewState): Statu
     icon: TriangleAlert,
   };
   const { lastReload } = state;
+  if (!state.isAppResponding) return { label: t('status.starting'), tone: 'highlight' };
   if (state.hasPubspecChanged) return restartNeeded;
   switch (lastReload?.kind) {
     case 'reloaded':

@@ -19,7 +19,7 @@ export interface AppServer extends LoopbackServer {
 const PAGE = `<!doctype html><html lang="en"><meta charset="utf-8"><title>Stand-in preview</title>
 <meta name="viewport" content="width=device-width">
 <body style="margin: 0; overflow: hidden; user-select: none"><script>
-  const send = (request) => fetch('/', { method: 'POST', body: JSON.stringify(request) });
+  const send = (request) => fetch('/', { method: 'POST', body: JSON.stringify(request) }).catch(console.warn);
   onresize = () => innerHeight > 0 && send({ method: 'resize', width: innerWidth, height: innerHeight });
   onpointerup = (event) => send({ method: 'tap', x: event.clientX, y: event.clientY });
   new EventSource('/frames').onmessage = (event) => (document.body.innerHTML = event.data);
