@@ -50,7 +50,10 @@ for (const [template, text] of [
 
   test(`the ${template} template runs in the Web preview without the internet`, async ({ app, page }) => {
     const hostnames = new Set<string>();
-    page.on('request', (request) => request.url().startsWith('http') && hostnames.add(new URL(request.url()).hostname));
+    page.on(
+      'request',
+      (request) => request.url().startsWith('http') && hostnames.add(new URL(request.url()).hostname),
+    );
 
     await runOnWeb(app, page, template);
 
@@ -79,7 +82,9 @@ test("Inspect opens the button's line after a reload has moved it", async ({ app
 
   await inspectIncrementButton(page);
 
-  await expect.poll(() => getActiveLineNumber(page)).toBe(await findMainLineNumber(project, 'FloatingActionButton('));
+  await expect
+    .poll(() => getActiveLineNumber(page))
+    .toBe(await findMainLineNumber(project, 'FloatingActionButton('));
 });
 
 test("the console links an uncaught exception to the project's line", async ({ app, page }) => {
