@@ -141,7 +141,7 @@ export class PreviewSession {
 
   private reportStartFailure(error: unknown): void {
     const output = error instanceof ToolOutputError ? error.output : '';
-    if (output !== '') this.appendToConsole([{ level: 'error', text: output, isFromTool: true }]);
+    this.appendToolOutput(output);
     void this.stop({ phase: 'failed', error, compileErrors: parseCompileErrors(output) });
   }
 
@@ -149,8 +149,8 @@ export class PreviewSession {
     const [start] = await Promise.allSettled([this.started]);
     if (start.status === 'fulfilled') void this.pollOutput();
     await this.client.waitForExit();
-    const lastLine = this.client.takeText().trim().split('\n').at(-1) ?? '';
-    void this.stop({ phase: 'crashed', reason: lastLine });
+    this.appendToolOutput(this.client.takeText());
+    void this.stop({ phase: 'crashed', reason: '' });
     // An engine that failed to start or has crashed may refuse to stop, and is gone either way.
     if (this.target === 'engine')
       await Promise.allSettled([this.dependencies.platform.previewEngine.stopEngine()]);
@@ -176,11 +176,13 @@ export class PreviewSession {
     this.setState({ status: { phase: 'reloading', isFullRestart } });
     const { outcome, output } = await report;
     if (this.isActive()) this.options.appConsole.removeToolOutput();
-    if (['compileError', 'rejected', 'failed'].includes(outcome.kind) && output !== '') {
-      this.appendToConsole([{ level: 'error', text: output, isFromTool: true }]);
-    }
+    if (['compileError', 'rejected', 'failed'].includes(outcome.kind)) this.appendToolOutput(output);
     this.setState({ status: { phase: 'running' }, lastReload: outcome });
     return outcome;
+  }
+
+  private appendToolOutput(text: string): void {
+    if (text !== '') this.appendToConsole([{ level: 'error', text, isFromTool: true }]);
   }
 
   private getPubspecPath(): string {

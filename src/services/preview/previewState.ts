@@ -12,6 +12,7 @@ export type PreviewStatus =
   | { phase: 'running' }
   | { phase: 'reloading'; isFullRestart: boolean }
   | { phase: 'failed'; error: unknown; compileErrors: CompileError[] }
+  /** `reason` is the engine's own, and is empty when only the console has details. */
   | { phase: 'crashed'; reason: string };
 
 export type ReloadOutcome =
