@@ -98,12 +98,12 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, backgroundColor: colors.surface },
   keys: { gap: spacing.xs, paddingLeft: spacing.sm, paddingVertical: 6 },
   key: {
-    width: 38,
+    width: 34,
     height: 42,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.sm,
     backgroundColor: colors.surfaceStrong,
   },
-  saveKey: { width: 44, marginRight: spacing.sm, backgroundColor: colors.primary },
+  saveKey: { width: 40, marginRight: spacing.sm, backgroundColor: colors.primary },
 }));

@@ -1,0 +1,26 @@
+import { toCompletionOption, toFileUri, toHoverInfo, toPath } from './lspConversions';
+
+test('encodes and decodes a path with spaces, Japanese and URI syntax', () => {
+  const path = '/projects/my app/日本語 #1 100%.dart';
+
+  expect(new URL(toFileUri(path)).hash).toBe('');
+  expect(toPath(toFileUri(path))).toBe(path);
+});
+
+test.each([
+  ['Center($0)', 'Center(${0})'],
+  ['print(${0:object})', 'print(${0:object})'],
+  ['${1|int,num|} x', '${1:int} x'],
+  [String.raw`\$1($2)`, '$1(${2})'],
+])('converts the snippet %s', (insertText, expectedTemplate) => {
+  expect(toCompletionOption({ label: '', insertText, insertTextFormat: 2 }, 1).insertText).toBe(expectedTemplate);
+});
+
+test('splits a hover into its signature and its reflowed doc comment', () => {
+  const contents = '```dart\nint f(int a)\n```\nType: `int`\n\n---\nFirst\nsentence.\n\n * item\n * item';
+
+  expect(toHoverInfo({ contents })).toEqual({
+    signature: 'int f(int a)',
+    documentation: 'First sentence.\n\n * item\n * item',
+  });
+});
