@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process';
+
 import type { Locator, Page } from '@playwright/test';
 
 import { expect } from './test';
@@ -40,4 +42,28 @@ export async function saveEditor(page: Page): Promise<void> {
 
 export async function getActiveLineNumber(page: Page): Promise<number> {
   return Number(await page.locator('.cm-lineNumbers .cm-activeLineGutter').textContent());
+}
+
+/** Taps the middle of the first rendered occurrence of `word`. */
+export async function tapWord(page: Page, word: string): Promise<void> {
+  await expect(getEditorContent(page)).toContainText(word);
+  const point = await getEditorContent(page).evaluate((content, text) => {
+    const walker = document.createTreeWalker(content, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode() && !walker.currentNode.textContent?.includes(text));
+    const offset = walker.currentNode.textContent?.indexOf(text) ?? 0;
+    const range = document.createRange();
+    range.setStart(walker.currentNode, offset);
+    range.setEnd(walker.currentNode, offset + text.length);
+    const { x, y, width, height } = range.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  }, word);
+  await page.mouse.click(point.x, point.y);
+}
+
+/** Kills the language server of this worker's dev host, as Android does when memory runs low. */
+export function killLanguageServer(): void {
+  const pid = execFileSync('pgrep', ['-P', String(process.pid), '-f', 'client-id=pipit'], {
+    encoding: 'utf8',
+  });
+  process.kill(-Number(pid), 'SIGKILL');
 }

@@ -19,7 +19,10 @@ async function createServerFixture(markedText?: string) {
   await app.projects.renameProject(id, '日本語 app');
   const project = await app.projects.getProject(id);
   await app.editor.openProject(project);
-  const source = { path: join(project.rootDirectory, 'lib/main.dart'), buffer: getActiveBuffer(app, project) };
+  const source = {
+    path: join(project.rootDirectory, 'lib/main.dart'),
+    buffer: getActiveBuffer(app, project),
+  };
   const cursorOffset = Math.max(0, markedText?.indexOf(CURSOR_MARK) ?? 0);
   if (markedText !== undefined) source.buffer.setFileText(markedText.replace(CURSOR_MARK, ''));
   source.buffer.setSelection({ anchor: cursorOffset, head: cursorOffset });
@@ -123,7 +126,10 @@ describe('at the cursor', () => {
   test('describes a symbol', async () => {
     const { language, source, cursorOffset } = await createServerFixture('/// Doc.\nint f() => ‸f();');
 
-    expect(await language.getHover(source, cursorOffset)).toEqual({ signature: 'int f()', documentation: 'Doc.' });
+    expect(await language.getHover(source, cursorOffset)).toEqual({
+      signature: 'int f()',
+      documentation: 'Doc.',
+    });
   });
 
   test('opens an SDK definition read-only', async () => {
@@ -149,7 +155,9 @@ describe('at the cursor', () => {
   });
 
   test('applies an action that the server runs as a command', async () => {
-    expect(await applyCodeAction("import 'dart:math';\n\nint x = 1;\n", 'Organize Imports')).not.toContain('import');
+    expect(await applyCodeAction("import 'dart:math';\n\nint x = 1;\n", 'Organize Imports')).not.toContain(
+      'import',
+    );
   });
 
   test('refuses an action that was computed for older text', async () => {

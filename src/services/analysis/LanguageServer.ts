@@ -20,6 +20,9 @@ const CLIENT_CAPABILITIES = {
   },
 };
 
+// With the default budget of 100 ms, the first completion on a slow device misses the unimported libraries.
+const INITIALIZATION_OPTIONS = { suggestFromUnimportedLibraries: true, completionBudgetMilliseconds: 1000 };
+
 const DART_CONFIGURATION = { maxCompletionItems: 100, completeFunctionCalls: true, enableSnippets: true };
 
 interface ServerListener {
@@ -68,7 +71,7 @@ export class LanguageServer {
       processId: null,
       rootUri: toFileUri(this.rootDirectory),
       capabilities: CLIENT_CAPABILITIES,
-      initializationOptions: { suggestFromUnimportedLibraries: true },
+      initializationOptions: INITIALIZATION_OPTIONS,
     });
     this.connection.sendNotification('initialized', {});
   }

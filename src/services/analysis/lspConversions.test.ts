@@ -13,7 +13,9 @@ test.each([
   ['${1|int,num|} x', '${1:int} x'],
   [String.raw`\$1($2)`, '$1(${2})'],
 ])('converts the snippet %s', (insertText, expectedTemplate) => {
-  expect(toCompletionOption({ label: '', insertText, insertTextFormat: 2 }, 1).insertText).toBe(expectedTemplate);
+  expect(toCompletionOption({ label: '', insertText, insertTextFormat: 2 }, 1).insertText).toBe(
+    expectedTemplate,
+  );
 });
 
 test('splits a hover into its signature and its reflowed doc comment', () => {

@@ -1,7 +1,13 @@
 import { rm, symlink, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createEditorFixture, getActiveBuffer, getActiveTab, getTabs, insertText } from './__fixtures__/editorFixture';
+import {
+  createEditorFixture,
+  getActiveBuffer,
+  getActiveTab,
+  getTabs,
+  insertText,
+} from './__fixtures__/editorFixture';
 import { MAX_FILE_BYTES } from './readFileContent';
 
 describe('opening', () => {
@@ -229,7 +235,9 @@ describe('editFile', () => {
     const { app, project, buffer, mainPath } = await createEditorFixture();
     app.system.setConditions({ isDiskFull: true });
 
-    await expect(app.editor.editFile(project, mainPath, () => 'new')).rejects.toMatchObject({ code: 'diskFull' });
+    await expect(app.editor.editFile(project, mainPath, () => 'new')).rejects.toMatchObject({
+      code: 'diskFull',
+    });
 
     expect(buffer.getFileText()).toBe('one\n');
   });

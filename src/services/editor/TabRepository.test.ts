@@ -5,7 +5,13 @@ import type { TestApp } from '@dev/testing/createTestApp';
 import { waitUntil } from '@dev/testing/waitUntil';
 
 import type { Project } from '../projects/Project';
-import { createEditorFixture, getActiveBuffer, getActiveTab, getTabs, insertText } from './__fixtures__/editorFixture';
+import {
+  createEditorFixture,
+  getActiveBuffer,
+  getActiveTab,
+  getTabs,
+  insertText,
+} from './__fixtures__/editorFixture';
 import { openFilesTable } from './schema';
 
 async function waitForStoredDraft({ database }: TestApp, expectedText: string): Promise<void> {
@@ -46,7 +52,10 @@ test('stores drafts on going to the background, where timers do not run', async 
 });
 
 test('restores the tab order, the active tab and the cursor line', async () => {
-  const { app, project, session, mainPath } = await createEditorFixture('', { 'a.md': '1\n2\n3', 'b.md': '' });
+  const { app, project, session, mainPath } = await createEditorFixture('', {
+    'a.md': '1\n2\n3',
+    'b.md': '',
+  });
   const [firstPath, secondPath] = [join(project.rootDirectory, 'a.md'), join(project.rootDirectory, 'b.md')];
   await session.openFile(firstPath, 3);
   await session.openFile(secondPath);

@@ -25,7 +25,12 @@ async function createConnectionFixture(mainText = 'one\n') {
 function createInsertion(documentId: number, textLength: number, insert: string): ViewMessage {
   const changes: unknown = ChangeSet.of({ from: textLength, insert }, textLength).toJSON();
   const head = textLength + insert.length;
-  return { type: 'update', documentId, change: { changes, receivedCount: 0 }, selection: { anchor: head, head } };
+  return {
+    type: 'update',
+    documentId,
+    change: { changes, receivedCount: 0 },
+    selection: { anchor: head, head },
+  };
 }
 
 test('sends nothing before the view is ready', async () => {
@@ -81,7 +86,9 @@ test('sends only the changed line of a large file', async () => {
   await fixture.loadView();
   fixture.messages.length = 0;
 
-  await fixture.app.editor.editFile(fixture.project, fixture.mainPath, (text) => text.replace('first', 'new'));
+  await fixture.app.editor.editFile(fixture.project, fixture.mainPath, (text) =>
+    text.replace('first', 'new'),
+  );
 
   expect(JSON.stringify(fixture.messages).length).toBeLessThan(200);
 });

@@ -62,7 +62,7 @@ export function useEditorActions(project: Project, pane: PaneControls) {
       label: t('goToLine.label'),
       confirmLabel: t('goToLine.confirm'),
       hint,
-      isCode: true,
+      keyboardType: 'number-pad',
       validate: (text) => (isValid(parseLineNumber(text)) ? undefined : hint),
     });
     if (answer === null) return;

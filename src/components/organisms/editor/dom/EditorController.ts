@@ -1,3 +1,4 @@
+import { isolateHistory } from '@codemirror/commands';
 import { setDiagnostics } from '@codemirror/lint';
 import {
   Annotation,
@@ -72,6 +73,7 @@ export class EditorController {
       case 'change':
         return this.updateDocument(message.documentId, (_state, { synchronizer }) => ({
           changes: synchronizer.receiveChange(message.change),
+          annotations: isolateHistory.of('full'),
         }));
       case 'select':
         return this.revealSelection(message.documentId, message.selection);
@@ -100,6 +102,8 @@ export class EditorController {
       extensions: [
         createExtensions(fileName, host),
         EditorState.readOnly.of(isReadOnly),
+        // Not in the compartment: new phrases make CodeMirror rebuild the view, which ends text composition.
+        EditorState.phrases.of(this.options.phrases),
         this.optionsCompartment.of([]),
         EditorView.updateListener.of((update) => reportUpdate(update, host, synchronizer)),
       ],
@@ -113,7 +117,7 @@ export class EditorController {
     const replica = documentId === null ? undefined : this.replicas.get(documentId);
     this.shownReplica = replica;
     view.setState(replica?.state ?? createBlankState());
-    if (!replica) return;
+    if (!replica) return void this.postMessage({ type: 'focus', hasFocus: false });
     this.setOptions(this.options);
     applySearchRequest(view, this.searchRequest, { selectsMatch: false });
     view.dispatch({ effects: replica.scrollEffect });
@@ -135,8 +139,7 @@ export class EditorController {
     if (!replica) return;
     const isShown = replica === this.shownReplica;
     const state = isShown ? this.view.state : replica.state;
-    const transaction = state.update({
-      ...createSpec(state, replica),
+    const transaction = state.update(createSpec(state, replica), {
       annotations: fromHost.of(true),
       filter: false,
     });

@@ -1,7 +1,7 @@
 import { closeBrackets } from '@codemirror/autocomplete';
 import { history } from '@codemirror/commands';
 import { bracketMatching, foldGutter, indentOnInput, indentUnit } from '@codemirror/language';
-import { EditorState, type Extension } from '@codemirror/state';
+import type { Extension } from '@codemirror/state';
 import {
   EditorView,
   highlightActiveLine,
@@ -49,7 +49,6 @@ export function createOptionExtensions(options: ViewOptions): Extension {
     viewOptions.of(options),
     options.isWordWrapEnabled ? EditorView.lineWrapping : [],
     EditorView.contentAttributes.of({ 'aria-label': options.labels.content, tabindex: '0' }),
-    EditorState.phrases.of(options.phrases),
   ];
 }
 
