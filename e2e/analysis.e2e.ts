@@ -38,8 +38,9 @@ async function pressToolbarButton(page: Page, word: string, name: string): Promi
 
 test('acceptance 1: a new App project opens offline with no analysis errors', async ({ app, page }) => {
   app.system.setConditions({ isOnline: false });
-  await app.launchServices();
   await app.open();
+  await page.getByRole('button', { name: 'Unpack the tools' }).click();
+  await page.getByRole('button', { name: 'Go to Projects' }).click();
 
   await page.getByRole('button', { name: 'New', exact: true }).click();
   await page.getByLabel('Project name').fill('demo_app');

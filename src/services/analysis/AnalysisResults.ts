@@ -8,6 +8,9 @@ import { listProblems, type Problem } from './Problem';
 /** The server can report hundreds of files a second; the UI sees them in batches. */
 const PUBLISH_INTERVAL_MS = 100;
 
+/** Each edit is analyzed briefly. Showing that would make the status flicker while the user types. */
+const ANALYZING_DELAY_MS = 1500;
+
 export type StoppedStatus = 'stopped' | 'unavailable' | 'untrusted' | 'paused' | 'crashed';
 export type AnalysisStatus = StoppedStatus | 'starting' | 'analyzing' | 'ready';
 
@@ -26,6 +29,7 @@ export class AnalysisResults {
   private readonly diagnosticsByPath = new Map<string, Diagnostic[]>();
   private readonly changedPaths = new Set<string>();
   private status: AnalysisStatus = 'stopped';
+  private analyzingTimer: ReturnType<typeof setTimeout> | undefined;
   private publishTimer: ReturnType<typeof setTimeout> | undefined;
 
   getDiagnostics(path: string): Diagnostic[] {
@@ -33,6 +37,7 @@ export class AnalysisResults {
   }
 
   setDiagnostics(path: string, diagnostics: Diagnostic[]): void {
+    if (diagnostics.length === 0 && !this.diagnosticsByPath.has(path)) return;
     if (diagnostics.length > 0) this.diagnosticsByPath.set(path, diagnostics);
     else this.diagnosticsByPath.delete(path);
     this.changedPaths.add(path);
@@ -40,15 +45,16 @@ export class AnalysisResults {
   }
 
   setProgress(status: 'analyzing' | 'ready'): void {
-    this.status = status;
-    this.schedulePublish();
+    if (status === 'analyzing' && this.status === 'ready') {
+      this.analyzingTimer ??= setTimeout(() => this.changeStatus(status), ANALYZING_DELAY_MS);
+    } else this.changeStatus(status);
   }
 
   /** Drops the diagnostics too: a new server says nothing about files that have become clean. */
   reset(status: StoppedStatus | 'starting', crashDetail: string | null = null): void {
     for (const path of this.diagnosticsByPath.keys()) this.changedPaths.add(path);
     this.diagnosticsByPath.clear();
-    this.status = status;
+    this.changeStatus(status);
     this.store.setState({ crashDetail });
     this.publishState();
   }
@@ -63,6 +69,13 @@ export class AnalysisResults {
       ...(changedPaths.length > 0 && { problems: listProblems(this.diagnosticsByPath) }),
     });
     for (const path of changedPaths) this.diagnosticChanges.emit(path);
+  }
+
+  private changeStatus(status: AnalysisStatus): void {
+    clearTimeout(this.analyzingTimer);
+    this.analyzingTimer = undefined;
+    if (status !== this.status) this.schedulePublish();
+    this.status = status;
   }
 
   private schedulePublish(): void {

@@ -32,7 +32,8 @@ export function ImagePreview({ path, image }: Props) {
           <>
             <View style={styles.stage}>
               <Image
-                alt={basename(path)}
+                accessible
+                aria-label={basename(path)}
                 source={{ uri }}
                 resizeMode="contain"
                 style={[styles.image, { maxWidth: width, maxHeight: height }]}

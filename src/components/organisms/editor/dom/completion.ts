@@ -20,7 +20,7 @@ export function createCompletion(host: HostLink): Extension {
     override: [(context) => getCompletions(context, host)],
     // The default of 100 ms would be most of the time that a completion takes.
     activateOnTypingDelay: 0,
-    maxRenderedOptions: 30,
+    maxRenderedOptions: 16,
   });
 }
 

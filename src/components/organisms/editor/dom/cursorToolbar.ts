@@ -19,7 +19,11 @@ const popupField = StateField.define<Tooltip | null>({
     for (const effect of transaction.effects) if (effect.is(setPopup)) return effect.value;
     return transaction.docChanged || transaction.selection ? null : popup;
   },
-  provide: (field) => showTooltip.from(field),
+  provide: (field) => [
+    showTooltip.from(field),
+    // The theme hides the mouse's hover card meanwhile, since it says the same.
+    EditorView.editorAttributes.from(field, (popup) => ({ class: popup ? 'cm-hasPopup' : '' })),
+  ],
 });
 
 /** Offers the analyzer's commands after a tap on a word or a problem, or a long press that selects text. */

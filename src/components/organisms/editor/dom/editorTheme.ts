@@ -100,7 +100,7 @@ const textStyles = EditorView.theme({
   },
   '.cm-snippetField': { backgroundColor: getColor('highlightSoft') },
   '.cm-specialChar': { color: getColor('danger') },
-  '.cm-panels': { display: 'none' },
+  '.cm-panels.cm-panels-bottom': { border: 'none' },
   ...createSeverityStyles('error', 'danger'),
   ...createSeverityStyles('warning', 'warning'),
   ...createSeverityStyles('info', 'highlight'),
@@ -116,6 +116,7 @@ const popupStyles = EditorView.theme({
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.18)',
     font: `13px/18px ${SANS_FONT}`,
   },
+  '&.cm-hasPopup .cm-tooltip-hover': { display: 'none' },
   '.cm-tooltip-section:not(:first-child)': { borderTop: `1px solid ${getColor('border')}` },
   '.cm-tooltip.cm-tooltip-autocomplete > ul': {
     width: 'min(340px, calc(100vw - 90px))',
