@@ -107,6 +107,15 @@ test('keeps the scroll position across tabs and panes', async ({ app, page }) =>
   expect(await getActiveLineNumber(page)).toBe(321);
 });
 
+test('keeps the cursor in view when the keyboard shrinks the editor', async ({ app, page }) => {
+  await openFiles(app, { 'a.txt': numberedLines });
+  await page.getByText('line 28', { exact: true }).click();
+
+  await page.setViewportSize({ width: 412, height: 500 });
+
+  await expect(page.locator('.cm-activeLine')).toBeInViewport();
+});
+
 test('folds a Dart block', async ({ app, page }) => {
   await openFiles(app, { 'a.dart': 'void main() {\n  print(1);\n\n  print(2);\n}\n' });
 

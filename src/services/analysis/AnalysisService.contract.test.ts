@@ -63,6 +63,12 @@ describe('problems', () => {
     });
   });
 
+  test('counts lines as the editor does in a file with a stray carriage return', async () => {
+    const { initialProblems } = await createServerFixture('int a = 1;\rint b = 2;\nint c = d;\n');
+
+    expect(initialProblems).toMatchObject([{ code: 'undefined_identifier', lineNumber: 2 }]);
+  });
+
   test('follows several edits that go out in one batch', async () => {
     const { source, getProblemCodes } = await createServerFixture();
     insertText(source.buffer, 'int a = 1\nint b = 2\n');

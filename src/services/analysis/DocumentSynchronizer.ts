@@ -83,7 +83,7 @@ export class DocumentSynchronizer {
     };
     this.documents.set(path, serverDocument);
     this.connection.sendNotification('textDocument/didOpen', {
-      textDocument: { uri: toFileUri(path), languageId: 'dart', version: 1, text: buffer.text.toString() },
+      textDocument: { uri: toFileUri(path), languageId: 'dart', version: 1, text: toServerText(buffer.text) },
     });
   }
 
@@ -92,7 +92,7 @@ export class DocumentSynchronizer {
     const contentChanges: { range: Range; text: string }[] = [];
     // Last first: the server applies them one by one, and each range refers to the original text.
     unsentChanges.iterChanges((from, to, _newFrom, _newTo, inserted) => {
-      contentChanges.unshift({ range: toRange(sentText, from, to), text: inserted.toString() });
+      contentChanges.unshift({ range: toRange(sentText, from, to), text: toServerText(inserted) });
     });
     serverDocument.sentText = buffer.text;
     serverDocument.unsentChanges = ChangeSet.empty(buffer.text.length);
@@ -101,4 +101,9 @@ export class DocumentSynchronizer {
       contentChanges,
     });
   }
+}
+
+/** A file with mixed line endings has carriage returns inside its lines, which the server would count as breaks. */
+function toServerText(text: Text): string {
+  return text.toString().replaceAll('\r', ' ');
 }

@@ -150,7 +150,7 @@ export class EditorSession {
   /** Every operation waits for the stored tabs, so none can see or write a tab that has not loaded. */
   private runOperation<Result>(operation: () => Promise<Result> | Result): Promise<Result> {
     return this.mutex.runExclusive(async () => {
-      if (!this.store.getState().isRestored) Object.assign(this.tabs, await this.repository.loadTabs());
+      if (!this.store.getState().isRestored) this.tabs.restoreTabs(await this.repository.loadTabs());
       try {
         return await operation();
       } finally {

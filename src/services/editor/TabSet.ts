@@ -35,6 +35,11 @@ export class TabSet implements TabList {
 
   constructor(private readonly rootDirectory: string) {}
 
+  restoreTabs({ files, activeFile }: TabList): void {
+    this.files = files;
+    this.activeFile = activeFile;
+  }
+
   findFile(path: string): OpenFile | undefined {
     return this.files.find((file) => file.path === path);
   }

@@ -14,7 +14,7 @@ import type { ViewOptions } from './dom/viewOptions';
 
 const CodeEditor = lazy(() => import('./dom/CodeEditor'));
 
-const webViewProps = { style: { flex: 1 }, scrollEnabled: false };
+const webViewProps = { style: { flex: 1 } };
 
 type Props = { project: Project; connection: ViewConnection };
 

@@ -52,7 +52,7 @@ export function ImagePreview({ path, image }: Props) {
 async function loadImage(fileSystem: FileSystem, path: string, mimeType: string) {
   const uri = `data:${mimeType};base64,${Buffer.from(await fileSystem.readBytes(path)).toString('base64')}`;
   return new Promise<{ uri: string; width: number; height: number }>((resolve, reject) => {
-    void Image.getSize(
+    Image.getSize(
       uri,
       (width, height) => resolve({ uri, width, height }),
       () => reject(new EditorError('imageDamaged', `${path} cannot be decoded as ${mimeType}`, path)),

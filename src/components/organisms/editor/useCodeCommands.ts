@@ -27,10 +27,10 @@ export function useCodeCommands(project: Project) {
   /** Ignores a second tap while the server is still answering the first. */
   async function runCommand(command: CodeCommand, source: TextDocument) {
     if (isRunningRef.current) return;
-    if (!isDartFile(source.path)) return toast.info(t('dartOnly'));
     isRunningRef.current = true;
     try {
-      await command(source);
+      if (isDartFile(source.path)) await command(source);
+      else toast.info(t('dartOnly'));
     } finally {
       isRunningRef.current = false;
     }
@@ -38,7 +38,10 @@ export function useCodeCommands(project: Project) {
 
   const showCodeActions: CodeCommand = async (source) => {
     const actions = await listCodeActions(session, source);
-    if (actions.length === 0) return toast.info(t('noCodeActions'));
+    if (actions.length === 0) {
+      toast.info(t('noCodeActions'));
+      return;
+    }
     const action = await menu.open({
       title: t('actions.showCodeActions'),
       items: actions.map((value) => ({ value, label: value.title, icon: iconsByKind[value.kind] })),

@@ -11,9 +11,14 @@ import {
 } from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
 
-import { ChangeSynchronizer } from '@/services/editor/ChangeSynchronizer';
+import { ChangeSynchronizer, type SerializedChange } from '@/services/editor/ChangeSynchronizer';
 import type { TextSelection } from '@/services/editor/TextBuffer';
-import type { DocumentSnapshot, HostMessage, SearchRequest } from '@/services/editor/viewProtocol';
+import type {
+  DocumentSnapshot,
+  HostMessage,
+  SearchRequest,
+  ViewDiagnostic,
+} from '@/services/editor/viewProtocol';
 
 import { createExtensions, createOptionExtensions } from './createExtensions';
 import { applySearchRequest } from './search';
@@ -64,31 +69,33 @@ export class EditorController {
   handleMessage(message: HostMessage): void {
     switch (message.type) {
       case 'open':
-        return this.openDocument(message.snapshot);
+        this.openDocument(message.snapshot);
+        break;
       case 'show':
-        return this.showDocument(message.documentId);
+        this.showDocument(message.documentId);
+        break;
       case 'close':
         this.replicas.delete(message.documentId);
-        return;
+        break;
       case 'change':
-        return this.updateDocument(message.documentId, (_state, { synchronizer }) => ({
-          changes: synchronizer.receiveChange(message.change),
-          annotations: isolateHistory.of('full'),
-        }));
+        this.applyChange(message.documentId, message.change);
+        break;
       case 'select':
-        return this.revealSelection(message.documentId, message.selection);
+        this.revealSelection(message.documentId, message.selection);
+        break;
       case 'diagnostics':
-        return this.updateDocument(message.documentId, (state) => {
-          const diagnostics = message.diagnostics.filter(({ to }) => to <= state.doc.length);
-          return setDiagnostics(state, diagnostics);
-        });
+        this.showDiagnostics(message.documentId, message.diagnostics);
+        break;
       case 'command':
-        return runViewCommand(this.view, message.command);
+        runViewCommand(this.view, message.command);
+        break;
       case 'insert':
-        return insertText(this.view, message.text);
+        insertText(this.view, message.text);
+        break;
       case 'search':
         this.searchRequest = message.request;
-        return applySearchRequest(this.view, message.request, { selectsMatch: true });
+        applySearchRequest(this.view, message.request, { selectsMatch: true });
+        break;
     }
   }
 
@@ -117,10 +124,30 @@ export class EditorController {
     const replica = documentId === null ? undefined : this.replicas.get(documentId);
     this.shownReplica = replica;
     view.setState(replica?.state ?? createBlankState());
-    if (!replica) return void this.postMessage({ type: 'focus', hasFocus: false });
+    if (!replica) {
+      void this.postMessage({ type: 'focus', hasFocus: false });
+      return;
+    }
     this.setOptions(this.options);
     applySearchRequest(view, this.searchRequest, { selectsMatch: false });
     view.dispatch({ effects: replica.scrollEffect });
+  }
+
+  private applyChange(documentId: number, change: SerializedChange): void {
+    this.updateDocument(documentId, (_state, { synchronizer }) => ({
+      changes: synchronizer.receiveChange(change),
+      annotations: isolateHistory.of('full'),
+    }));
+  }
+
+  private showDiagnostics(documentId: number, diagnostics: ViewDiagnostic[]): void {
+    // The user may have shortened the text while the message was on its way.
+    this.updateDocument(documentId, (state) =>
+      setDiagnostics(
+        state,
+        diagnostics.filter(({ to }) => to <= state.doc.length),
+      ),
+    );
   }
 
   private revealSelection(documentId: number, { anchor, head }: TextSelection): void {

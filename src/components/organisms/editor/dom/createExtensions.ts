@@ -15,6 +15,7 @@ import { createCompletion } from './completion';
 import { createCursorToolbar } from './cursorToolbar';
 import { editorTheme } from './editorTheme';
 import { createHover } from './hover';
+import { keepCursorVisible } from './keepCursorVisible';
 import { getLanguage } from './languages';
 import { createSearch } from './search';
 import { createShortcuts } from './shortcuts';
@@ -35,6 +36,7 @@ export function createExtensions(fileName: string, host: HostLink): Extension {
     indentOnInput(),
     bracketMatching(),
     closeBrackets(),
+    keepCursorVisible,
     tooltips({ tooltipSpace: getTooltipSpace }),
     getLanguage(fileName),
     fileName.endsWith('.dart') ? [createCompletion(host), createHover(host), createCursorToolbar(host)] : [],
