@@ -17,19 +17,12 @@ interface ImportState {
   error: unknown;
 }
 
-const INITIAL_STATE: ImportState = {
-  file: null,
-  storePassword: '',
-  entries: [],
-  alias: null,
-  keyPassword: null,
-  error: null,
-};
+const NO_FILE_STATE = { file: null, entries: [], alias: null, keyPassword: null, error: null };
 
 /** The steps of an import. It asks for an alias and a key password only when the keystore requires them. */
 export function useKeystoreImport() {
   const { signing } = useServices();
-  const [state, setState] = useState(INITIAL_STATE);
+  const [state, setState] = useState<ImportState>({ ...NO_FILE_STATE, storePassword: '' });
   const { file, storePassword, keyPassword } = state;
   const updateState = (changes: Partial<ImportState>) =>
     setState((previous) => ({ ...previous, error: null, ...changes }));
@@ -39,9 +32,9 @@ export function useKeystoreImport() {
   async function pickFile(): Promise<void> {
     try {
       const pickedFile = await signing.pickKeystoreFile();
-      if (pickedFile) updateState({ ...INITIAL_STATE, storePassword, file: pickedFile });
+      if (pickedFile) updateState({ ...NO_FILE_STATE, file: pickedFile });
     } catch (error) {
-      updateState({ file: null, entries: [], alias: null, keyPassword: null, error });
+      updateState({ ...NO_FILE_STATE, error });
     }
   }
 
