@@ -10,7 +10,14 @@ function readLicense(name: string) {
   const manifest = JSON.parse(readFileSync(join(directory, 'package.json'), 'utf8')) as { license: string };
   const texts = readdirSync(directory)
     .filter((fileName) => /^licen[sc]e/i.test(fileName))
-    .map((fileName) => readFileSync(join(directory, fileName), 'utf8').trim());
+    .map((fileName) => readFileSync(join(directory, fileName), 'utf8').trim())
+    // The files are wrapped for a terminal; a phone wraps each paragraph itself.
+    .map((text) =>
+      text
+        .split(/\n\s*\n/)
+        .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
+        .join('\n\n'),
+    );
   return { name, license: manifest.license, text: texts.join('\n\n') };
 }
 

@@ -7,7 +7,10 @@ test('settings', async ({ app, page, i18n, capture }) => {
   const services = await app.launchServices();
   await services.components.installComponent('debugEngine');
   await services.settings.updateSettings({ rememberedFileManager: 'systemFiles' });
-  await createProjectWithFiles(services, { 'assets/a.png': 'a'.repeat(3e6), 'build/app.dill': 'b'.repeat(2e7) });
+  await createProjectWithFiles(services, {
+    'assets/a.png': 'a'.repeat(3e6),
+    'build/app.dill': 'b'.repeat(2e7),
+  });
   await app.open(routes.settings);
   const clearButton = page.getByRole('button', { name: i18n.t('settings:storage.clear.action') });
   await expect(clearButton).toBeAttached();
@@ -35,7 +38,9 @@ test('settings', async ({ app, page, i18n, capture }) => {
 test('extra components', async ({ app, page, i18n, capture }) => {
   const engineName = i18n.t('settings:components.debugEngine.name');
   const pressAction = (action: 'install' | 'cancel' | 'resume' | 'retry', name: string = engineName) =>
-    page.getByRole('button', { name: i18n.t(`settings:components.actionLabels.${action}`, { name }) }).click();
+    page
+      .getByRole('button', { name: i18n.t(`settings:components.actionLabels.${action}`, { name }) })
+      .click();
   await (await app.launchServices()).components.installComponent('commonPlugins');
   app.system.setConditions({ downloadMode: 'corrupt' });
   await app.open(routes.components);
@@ -56,7 +61,9 @@ test('extra components', async ({ app, page, i18n, capture }) => {
 
   await page.getByRole('button', { name: i18n.t('settings:components.commonPlugins.name') }).click();
   await capture('components-menu');
-  await page.getByRole('button', { name: i18n.t('settings:components.removal.confirm'), exact: true }).click();
+  await page
+    .getByRole('button', { name: i18n.t('settings:components.removal.confirm'), exact: true })
+    .click();
   await capture('components-remove');
 });
 

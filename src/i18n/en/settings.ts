@@ -5,7 +5,7 @@ export const settings = {
   locale: { title: 'Language', system: 'System', en: 'English', ja: '日本語' },
   fontSize: 'Editor font size',
   wordWrap: 'Wrap long lines',
-  fileManager: { title: 'File manager', subtitle: 'Open APK uses the one you chose', reset: 'Ask again' },
+  fileManager: { title: 'File manager', subtitle: 'Choice remembered', reset: 'Ask again' },
   components: {
     title: 'Extra components',
     introduction: 'Each is downloaded once from its official source, checked, and then works offline.',

@@ -3,7 +3,7 @@ import type { SetupErrorCode } from '@/services/setup/SetupError';
 export const setup = {
   notificationTitle: 'Setting up Pipit',
   welcome: {
-    title: 'Build Flutter apps right here.',
+    title: 'Build Flutter apps\nright here.',
     message: 'No computer, no cloud. Pipit unpacks its tools once, then builds offline.',
   },
   update: {
@@ -17,7 +17,7 @@ export const setup = {
     memory: 'Memory',
     memoryAmple: '{{memoryGb}} GB',
     memoryModest: '{{memoryGb}} GB · 8 GB is recommended',
-    memoryLow: '{{memoryGb}} GB · builds may fail below 4 GB, and 8 GB is recommended',
+    memoryLow: '{{memoryGb}} GB · builds may fail below 4 GB\n8 GB is recommended',
     storage: 'Storage',
     free: '{{freeSize}} free',
     freeAndNeeded: '{{freeSize}} free · tools need {{toolSize}}',

@@ -42,7 +42,7 @@ export const signing = {
   import: {
     title: 'Import keystore',
     file: 'Keystore file',
-    fileHint: 'A PKCS12 or JKS file, usually ending in .jks, .keystore or .p12.',
+    fileHint: 'PKCS12 or JKS: a .jks, .keystore or .p12 file.',
     chooseFile: 'Choose a file',
     chooseAnother: 'Tap to choose another',
     storePassword: 'Keystore password',

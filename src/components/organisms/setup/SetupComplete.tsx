@@ -4,14 +4,13 @@ import { useStore } from 'zustand';
 
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { Section } from '@/components/molecules/Section';
-import { CenteredScreen } from '@/components/templates/CenteredScreen';
 import { useDeviceReport } from '@/hooks/useDeviceReport';
 import { useServices } from '@/hooks/useServices';
 import { routes } from '@/routes';
 import { findBlocker } from '@/services/preview/prerequisites';
 
 import { ComponentList } from '../settings/ComponentList';
-import { SetupHero } from './SetupHero';
+import { SetupPage } from './SetupPage';
 
 /** Setup's last page, which offers the one download that Preview needs on this device. */
 export function SetupComplete() {
@@ -26,7 +25,9 @@ export function SetupComplete() {
   const caption = t(status === 'downloading' ? 'complete.continuesInBackground' : 'complete.installLater');
 
   return (
-    <CenteredScreen
+    <SetupPage
+      title={t('complete.title')}
+      message={t('complete.message')}
       actionBar={
         <ActionBar
           action={{ label: t('complete.action'), onPress: () => router.replace(routes.projects) }}
@@ -34,10 +35,9 @@ export function SetupComplete() {
         />
       }
     >
-      <SetupHero title={t('complete.title')} message={t('complete.message')} />
       <Section title={t(isInstalled ? 'complete.previewReady' : 'complete.previewNeedsDownload')}>
         <ComponentList componentId={componentId} />
       </Section>
-    </CenteredScreen>
+    </SetupPage>
   );
 }

@@ -58,12 +58,21 @@ export function KeyDetails({ signingKey }: Props) {
         </Text>
         {fingerprints.map(({ name, value }) => (
           <Field key={name} label={name}>
-            <CodeBlock code={value} copyLabel={t('details.copy', { name })} onCopy={copyText} />
+            <CodeBlock
+              code={wrapFingerprint(value)}
+              copyLabel={t('details.copy', { name })}
+              onCopy={() => copyText(value)}
+            />
           </Field>
         ))}
       </Section>
     </>
   );
+}
+
+/** Eight bytes a line, so that no line breaks inside a byte. */
+function wrapFingerprint(fingerprint: string): string {
+  return fingerprint.replace(/(?:..:){8}/g, '$&\n');
 }
 
 const useStyles = createStyles(({ spacing }) => ({
