@@ -119,7 +119,7 @@ test('copies the SHA-256 fingerprint', async ({ app, page }) => {
 test('unlocks a key whose saved password is gone', async ({ app, page }) => {
   const { signing, platform } = await app.launchServices();
   const key = await signing.createKey(KEY_REQUEST);
-  await platform.secretStore.removeItem(`signing-key.${key.id}`);
+  await platform.secretStore.removeItem(key.passwordRef);
   await app.open(routes.signingKey(key.id));
 
   await getButton(page, 'Enter password').click();

@@ -77,7 +77,7 @@ test('a key that cannot sign', async ({ app, page, i18n, capture }) => {
   const [entry] = await signing.listKeystoreEntries(keystorePath, JKS_PASSWORDS.storePassword);
   const expiredKey = await signing.importKey(keystorePath, entry, JKS_PASSWORDS);
   const key = await signing.createKey(KEY_REQUEST);
-  await platform.secretStore.removeItem(`signing-key.${key.id}`);
+  await platform.secretStore.removeItem(key.passwordRef);
   const captureStatus = async (keyId: string, status: 'expired' | 'locked' | 'missing') => {
     await app.open(routes.signingKey(keyId));
     await expect(page.getByText(i18n.t(`signing:notice.${status}.title`))).toBeVisible();

@@ -28,8 +28,8 @@ export class KeyRepository {
   }
 
   /** Null when the secure store no longer has the passwords. */
-  async getKeyAccess({ id, alias }: SigningKey): Promise<KeyAccess | null> {
-    const passwordsJson = await this.dependencies.platform.secretStore.getItem(getSecretName(id));
+  async getKeyAccess({ id, alias, passwordRef }: SigningKey): Promise<KeyAccess | null> {
+    const passwordsJson = await this.dependencies.platform.secretStore.getItem(passwordRef);
     if (passwordsJson === null) return null;
     return { ...(JSON.parse(passwordsJson) as KeyPasswords), alias, keystorePath: this.getKeystorePath(id) };
   }
@@ -37,33 +37,39 @@ export class KeyRepository {
   /** Stores a copy of the keystore that `access` names. */
   async addKey(entry: KeystoreEntry, origin: SigningKey['origin'], access: KeyAccess): Promise<SigningKey> {
     const { database, platform } = this.dependencies;
+    const id = platform.random.createUuid();
     const key = {
       ...entry,
       origin,
-      id: platform.random.createUuid(),
+      id,
+      passwordRef: `signing-key.${id}`,
+      isComplete: false,
       createdAt: new Date(),
       exportedAt: null,
     };
-    await database.insert(signingKeysTable).values({ ...key, isComplete: false });
+    await database.insert(signingKeysTable).values(key);
     try {
-      await this.saveKeystore(key.id, access);
+      await this.saveKeystore(key, access);
       await this.updateKey(key.id, { isComplete: true });
     } catch (error) {
-      await this.purgeKey(key.id);
+      await this.purgeKey(key);
       throw error;
     }
     return { ...key, isComplete: true };
   }
 
-  async saveKeystore(keyId: string, access: KeyAccess): Promise<void> {
+  async saveKeystore(key: SigningKey, access: KeyAccess): Promise<void> {
     const { fileSystem } = this.dependencies.platform;
-    await fileSystem.writeBytes(this.getKeystorePath(keyId), await fileSystem.readBytes(access.keystorePath));
-    await this.savePasswords(keyId, access);
+    await fileSystem.writeBytes(
+      this.getKeystorePath(key.id),
+      await fileSystem.readBytes(access.keystorePath),
+    );
+    await this.savePasswords(key, access);
   }
 
-  async savePasswords(keyId: string, { storePassword, keyPassword }: KeyPasswords): Promise<void> {
+  async savePasswords(key: SigningKey, { storePassword, keyPassword }: KeyPasswords): Promise<void> {
     const { platform, events } = this.dependencies;
-    await platform.secretStore.setItem(getSecretName(keyId), JSON.stringify({ storePassword, keyPassword }));
+    await platform.secretStore.setItem(key.passwordRef, JSON.stringify({ storePassword, keyPassword }));
     events.emit('dataChanged', { scope: 'signingKeys' });
   }
 
@@ -73,24 +79,24 @@ export class KeyRepository {
     events.emit('dataChanged', { scope: 'signingKeys' });
   }
 
-  async deleteKey(keyId: string): Promise<void> {
-    await this.updateKey(keyId, { isComplete: false });
-    await this.purgeKey(keyId);
+  async deleteKey(key: SigningKey): Promise<void> {
+    await this.updateKey(key.id, { isComplete: false });
+    await this.purgeKey(key);
   }
 
   /** Finishes a deletion, or undoes an addition, that an app kill interrupted. */
   async purgeIncompleteKeys(): Promise<void> {
-    for (const { id } of await this.selectKeys().where(eq(signingKeysTable.isComplete, false))) {
-      await this.purgeKey(id);
+    for (const key of await this.selectKeys().where(eq(signingKeysTable.isComplete, false))) {
+      await this.purgeKey(key);
     }
   }
 
-  private async purgeKey(keyId: string): Promise<void> {
+  private async purgeKey({ id: keyId, passwordRef }: SigningKey): Promise<void> {
     const { database, platform, projects } = this.dependencies;
     for (const project of await projects.listProjects()) {
       if (project.signingKeyId === keyId) await projects.linkSigningKey(project.id, null);
     }
-    await platform.secretStore.removeItem(getSecretName(keyId));
+    await platform.secretStore.removeItem(passwordRef);
     await platform.fileSystem.remove(this.getKeystorePath(keyId));
     await database.delete(signingKeysTable).where(eq(signingKeysTable.id, keyId));
   }
@@ -101,8 +107,4 @@ export class KeyRepository {
       .from(signingKeysTable)
       .orderBy(desc(signingKeysTable.createdAt));
   }
-}
-
-function getSecretName(keyId: string): string {
-  return `signing-key.${keyId}`;
 }

@@ -144,7 +144,7 @@ describe('checkKey', () => {
     const { signing, platform } = await createTestApp();
     const key = await signing.createKey(KEY_REQUEST);
 
-    await platform.secretStore.removeItem(`signing-key.${key.id}`);
+    await platform.secretStore.removeItem(key.passwordRef);
 
     expect(await signing.checkKey(key.id)).toBe('locked');
   });
@@ -152,7 +152,7 @@ describe('checkKey', () => {
   test('returns usable again after unlockKey', async () => {
     const app = await createTestApp();
     const key = await importFirstKey(app, await createJksFile(app.system.directory, ['first']));
-    await app.platform.secretStore.removeItem(`signing-key.${key.id}`);
+    await app.platform.secretStore.removeItem(key.passwordRef);
 
     await app.signing.unlockKey(key.id, JKS_PASSWORDS);
 
@@ -189,7 +189,7 @@ describe('deleteKey', () => {
     await signing.deleteKey(key.id);
 
     expect(readdirSync(directories.keystores)).toEqual([]);
-    expect(await platform.secretStore.getItem(`signing-key.${key.id}`)).toBeNull();
+    expect(await platform.secretStore.getItem(key.passwordRef)).toBeNull();
   });
 
   test('unlinks the projects that used the key', async () => {

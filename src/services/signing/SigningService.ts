@@ -100,7 +100,7 @@ export class SigningService {
     return this.additionMutex.runExclusive(async () => {
       const existingKey = (await this.listKeys()).find(({ sha256 }) => sha256 === entry.sha256);
       if (!existingKey) return this.repository.addKey(entry, 'imported', access);
-      await this.repository.saveKeystore(existingKey.id, access);
+      await this.repository.saveKeystore(existingKey, access);
       await this.repository.updateKey(existingKey.id, { ...entry, origin: 'imported' });
       return this.getKey(existingKey.id);
     });
@@ -108,10 +108,10 @@ export class SigningService {
 
   /** Stores the passwords of a `locked` key again, after testing them. */
   async unlockKey(keyId: string, passwords: KeyPasswords): Promise<void> {
-    const { alias } = await this.getKey(keyId);
+    const key = await this.getKey(keyId);
     const keystorePath = this.repository.getKeystorePath(keyId);
-    await this.keytool.verifyPasswords({ ...passwords, keystorePath, alias });
-    await this.repository.savePasswords(keyId, passwords);
+    await this.keytool.verifyPasswords({ ...passwords, keystorePath, alias: key.alias });
+    await this.repository.savePasswords(key, passwords);
   }
 
   /** Copies the keystore, still encrypted, to Downloads. Returns where it went. */
@@ -127,8 +127,8 @@ export class SigningService {
   }
 
   /** Also unlinks the key from its projects. */
-  deleteKey(keyId: string): Promise<void> {
-    return this.repository.deleteKey(keyId);
+  async deleteKey(keyId: string): Promise<void> {
+    await this.repository.deleteKey(await this.getKey(keyId));
   }
 
   createDebugKeyIfMissing(): Promise<void> {

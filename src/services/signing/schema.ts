@@ -1,9 +1,11 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const signingKeysTable = sqliteTable('signing_keys', {
-  /** Also names the keystore file and the secure store entry that holds the passwords. */
+  /** Also names the keystore file. */
   id: text('id').primaryKey(),
   alias: text('alias').notNull(),
+  /** The secure store entry that holds the keystore password and the key password. */
+  passwordRef: text('password_ref').notNull(),
   storeType: text('store_type').notNull(),
   certCN: text('cert_cn').notNull(),
   /** Both fingerprints are uppercase hexadecimal with colons, as keytool prints them. */

@@ -1,4 +1,4 @@
-import { revalidateLogic, useForm, useStore } from '@tanstack/react-form';
+import { revalidateLogic, useForm, useSelector } from '@tanstack/react-form';
 import { router, useNavigation } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
@@ -45,9 +45,9 @@ export function NewKeyForm({ projectId }: Props) {
     validators: { onDynamic: schema },
     onSubmit: ({ value }) => createKey(schema.parse(value)).catch(showError),
   });
-  const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
+  const isSubmitting = useSelector(form.store, (state) => state.isSubmitting);
   const allowLeaving = useDiscardGuard(
-    useStore(form.store, (state) => !state.isDefaultValue) && !isSubmitting,
+    useSelector(form.store, (state) => !state.isDefaultValue) && !isSubmitting,
   );
 
   async function createKey(request: KeyRequest): Promise<void> {
