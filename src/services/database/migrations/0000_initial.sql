@@ -100,6 +100,7 @@ CREATE UNIQUE INDEX `projects_name_unique` ON `projects` (`name`);--> statement-
 CREATE TABLE `signing_keys` (
 	`id` text PRIMARY KEY NOT NULL,
 	`alias` text NOT NULL,
+	`password_ref` text NOT NULL,
 	`store_type` text NOT NULL,
 	`cert_cn` text NOT NULL,
 	`sha256` text NOT NULL,
