@@ -5,6 +5,7 @@ import { createTestProject } from '@dev/testing/testProjects';
 
 import { getActiveLineNumber, replaceInEditor, saveEditor } from './support/editor';
 import {
+  addNativePlugin,
   CAPTION,
   createPreviewProject,
   editMainFile,
@@ -181,6 +182,18 @@ test('Android 10 gets the Web preview, which hot reloads', async ({ app, page })
   await saveEdit(page, CAPTION, 'On the Web');
 
   await expectAppText(page, 'On the Web');
+});
+
+test('a native plugin is named, and the Web preview is offered', async ({ app, page }) => {
+  const project = await createPreviewProject(app);
+  await addNativePlugin(project);
+  await app.open(routes.workspace(project.id));
+  await runPreview(page);
+  await expect(page.getByText(/no Android code for shared_preferences/)).toBeVisible();
+
+  await page.getByText('Use Web preview').click();
+
+  await expect(page.getByText('Running on Web')).toBeVisible();
 });
 
 test('the Web preview opens its loopback address in the browser', async ({ app, page }) => {

@@ -3,6 +3,7 @@ import { createTestProject } from '@dev/testing/testProjects';
 
 import { replaceInEditor, saveEditor } from '../support/editor';
 import {
+  addNativePlugin,
   CAPTION,
   createPreviewProject,
   editMainFile,
@@ -59,6 +60,15 @@ test('preview running', async ({ app, page, i18n, capture }) => {
 
   await page.getByRole('button', { name: new RegExp(`${i18n.t('preview:options')}$`) }).click();
   await capture('preview-options');
+});
+
+test('preview with a native plugin', async ({ app, page, i18n, capture }) => {
+  const project = await createPreviewProject(app);
+  await addNativePlugin(project);
+  await app.open(routes.workspace(project.id));
+  await runPreview(page);
+  await expect(page.getByText(i18n.t('preview:notices.pluginsTitle'))).toBeVisible();
+  await capture('preview-plugins');
 });
 
 test('preview console', async ({ app, page, i18n, capture }) => {

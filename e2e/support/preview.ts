@@ -24,6 +24,13 @@ export async function editMainFile(project: Project, oldText: string, newText: s
   await writeFile(path, (await readFile(path, 'utf8')).replace(oldText, newText));
 }
 
+/** Declares a plugin of the fixture registry that has Android code. */
+export async function addNativePlugin(project: Project): Promise<void> {
+  const path = join(project.appDirectory, 'pubspec.yaml');
+  const pubspec = await readFile(path, 'utf8');
+  await writeFile(path, pubspec.replace(/^dependencies:$/m, '$&\n  shared_preferences: any'));
+}
+
 export async function findMainLineNumber(project: Project, text: string): Promise<number> {
   const source = await readFile(join(project.appDirectory, 'lib/main.dart'), 'utf8');
   return source.split('\n').findIndex((line) => line.includes(text)) + 1;
