@@ -51,16 +51,16 @@ export const preview: Translation<typeof source> = {
   },
   blockers: {
     engineMissing: {
-      title: '設定でデバッグエンジンをインストールしてください',
-      message: 'ダウンロードは一度だけです。以降はオフラインでも使えます。',
+      title: 'デバッグエンジンが必要です',
+      message: '設定からインストールしてください。一度ダウンロードすれば、オフラインでも使えます。',
     },
     engineUnsupported: {
       title: 'デバッグエンジンには Android 11 以降が必要です',
       message: 'この端末では Web ページとしてプレビューできます。ホットリロードも使えます。',
     },
     webComponentMissing: {
-      title: '設定で Web プレビューをインストールしてください',
-      message: 'ダウンロードは一度だけです。以降はオフラインでも使えます。',
+      title: 'Web プレビューが必要です',
+      message: '設定からインストールしてください。一度ダウンロードすれば、オフラインでも使えます。',
     },
   },
   failedTitle: 'アプリを起動できませんでした',
