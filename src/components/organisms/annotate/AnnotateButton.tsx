@@ -15,7 +15,7 @@ type Props = { project: Project; size: 'small' | 'medium' };
 
 /** Annotates the running app, or opens the saved annotations when none runs. */
 export function AnnotateButton({ project, size }: Props) {
-  const { t } = useTranslation('annotate');
+  const { t } = useTranslation('preview');
   const { annotations } = useServices();
   const { isAppResponding } = usePreviewState(project.id);
   const showError = useErrorToast();
@@ -33,7 +33,7 @@ export function AnnotateButton({ project, size }: Props) {
     <IconButton
       size={size}
       icon={PenLine}
-      label={t('title')}
+      label={t('annotate')}
       onPress={() => openAnnotate().catch(showError)}
     />
   );

@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -26,7 +26,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 type Props = {
   annotation: OpenAnnotation;
   marks: Mark[];
-  imageRef: Ref<View>;
+  imageRef: Ref<ViewInstance>;
   onDraw: (circle: Circle) => void;
   onTap: (point: Point) => void;
 };

@@ -4,7 +4,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import type { ViewInstance } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 import { useStore } from 'zustand';
 
@@ -36,7 +36,7 @@ export function AnnotationEditor({ project, annotation }: Props) {
   const showError = useErrorToast();
   const marks = useStore(annotation.document.store, ({ value }) => value);
   const actions = useMarkActions(annotation);
-  const imageRef = useRef<View>(null);
+  const imageRef = useRef<ViewInstance>(null);
   const [prompt, setPrompt] = useState<string | null>(null);
 
   function shareImage() {

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View, type ViewInstance } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 
@@ -11,7 +11,7 @@ import { MARK_COLOR, MARK_HALO_COLOR, MARK_NUMBER_SIZE, MarkNumber } from './Mar
 
 type Props = {
   /** The view that becomes the shared image. */
-  ref?: Ref<View>;
+  ref?: Ref<ViewInstance>;
   uri: string | undefined;
   marks: Mark[];
   fit: CanvasFit;

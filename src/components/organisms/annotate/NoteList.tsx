@@ -2,7 +2,7 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewInstance } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/molecules/Row';
@@ -20,7 +20,7 @@ export function NoteList({ marks, onEdit, onDelete }: Props) {
   const { t } = useTranslation('annotate');
   const styles = useStyles();
   const isTablet = useWindowClass() === 'tablet';
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<ScrollViewInstance>(null);
   const shownMarkCount = useRef(marks.length);
 
   function revealNewMark() {

@@ -1,6 +1,6 @@
 import { type RefObject, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewInstance } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { Icon } from '@/components/atoms/Icon';
@@ -12,7 +12,7 @@ import { createStyles } from '@/theme/createStyles';
 import type { SketchDrag } from './useSketchDrag';
 import { widgetIcons } from './widgetIcons';
 
-type Props = { canvasRef: RefObject<View | null>; sketchDrag: SketchDrag; onAdd: (type: WidgetType) => void };
+type Props = { canvasRef: RefObject<ViewInstance | null>; sketchDrag: SketchDrag; onAdd: (type: WidgetType) => void };
 
 export function Palette(props: Props) {
   const { t } = useTranslation('sketch');

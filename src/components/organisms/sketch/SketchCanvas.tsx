@@ -1,6 +1,6 @@
 import { type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -22,7 +22,7 @@ import type { SketchEditorState } from './useSketchEditor';
 import { materialColors } from './widgets/material';
 import { MaterialText } from './widgets/MaterialText';
 
-type Props = { ref: Ref<View>; editor: SketchEditorState; sketchDrag: SketchDrag };
+type Props = { ref: Ref<ViewInstance>; editor: SketchEditorState; sketchDrag: SketchDrag };
 
 export function SketchCanvas({ ref, editor, sketchDrag }: Props) {
   const { t } = useTranslation('sketch');

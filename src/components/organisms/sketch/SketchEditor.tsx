@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, type View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type ViewInstance } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { Section } from '@/components/molecules/Section';
@@ -39,7 +39,7 @@ export function SketchEditor({ sketchId, sketch }: Props) {
   const { renameSketch } = useSketchActions();
   const editor = useSketchEditor(sketch);
   const sketchDrag = useSketchDrag(editor);
-  const canvasRef = useRef<View>(null);
+  const canvasRef = useRef<ViewInstance>(null);
   const isTablet = useWindowClass() === 'tablet';
   const hasLayerPane = useWindowDimensions().width >= MIN_WIDTH_FOR_LAYER_PANE;
   const [openSheet, setOpenSheet] = useState<'layers' | 'properties' | null>(null);
