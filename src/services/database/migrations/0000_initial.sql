@@ -3,6 +3,16 @@ CREATE TABLE `agent_settings` (
 	`port` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `annotations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`width` real NOT NULL,
+	`height` real NOT NULL,
+	`marks` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `build_options` (
 	`project_id` text PRIMARY KEY NOT NULL,
 	`options` text NOT NULL,
@@ -112,4 +122,13 @@ CREATE TABLE `signing_keys` (
 	`created_at` integer NOT NULL,
 	`exported_at` integer,
 	`is_complete` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `sketches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`project_id` text NOT NULL,
+	`name` text NOT NULL,
+	`nodes` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
