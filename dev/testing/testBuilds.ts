@@ -87,8 +87,8 @@ export function declareDependency(services: Services, project: Project, entry: s
   );
 }
 
-/** Leaves a key whose stored password is wrong, as after a restore of the secure store from another device. */
+/** Leaves a key whose stored password is wrong. */
 export async function corruptKeyPassword({ platform }: Services, key: SigningKey): Promise<void> {
-  const passwords = await platform.secretStore.getItem(key.passwordRef);
-  await platform.secretStore.setItem(key.passwordRef, String(passwords).replaceAll('pa$$', 'wrong'));
+  const passwords = { storePassword: 'wrong password', keyPassword: 'wrong password' };
+  await platform.secretStore.setItem(`signing-key.${key.id}`, JSON.stringify(passwords));
 }
