@@ -32,7 +32,7 @@ test('search', async ({ app, page, i18n, capture }) => {
   app.system.setConditions({ registryMode: 'timeout' });
   await page.getByRole('button', { name: t('search.addLabel', { name: 'dio' }) }).click();
   await capture('dependencies-adding');
-  await page.getByRole('button', { name: i18n.t('ui:cancel') }).click();
+  await page.getByRole('button', { name: i18n.t('ui:cancel'), exact: true }).click();
 
   await page.getByRole('searchbox').fill('slow');
   await capture('dependencies-search-loading');
@@ -106,7 +106,20 @@ test('invalid manifest', async ({ app, page, i18n, capture }) => {
   await app.open(routes.projectPage(project.id, 'dependencies'));
 
   await page.getByRole('radio', { name: i18n.t('dependencies:tabs.installed') }).click();
-  await expect(page.getByText(i18n.t('dependencies:operation.resolveFailed'))).toBeVisible();
+  await expect(page.getByText(i18n.t('dependencies:installed.invalidManifest'))).toBeVisible();
 
   await capture('dependencies-invalid-manifest');
+});
+
+test('unresolved offline', async ({ app, page, i18n, capture }) => {
+  const services = await app.launchServices();
+  const project = await createTestProject(services);
+  app.system.setConditions({ isOnline: false });
+  await saveConstraints(services, project, { http: '^1.6.0' });
+  await app.open(routes.projectPage(project.id, 'dependencies'));
+
+  await page.getByRole('radio', { name: i18n.t('dependencies:tabs.installed') }).click();
+  await expect(page.getByText(i18n.t('dependencies:operation.resolveFailed'))).toBeVisible();
+
+  await capture('dependencies-unresolved-offline');
 });

@@ -49,7 +49,7 @@ export default function DependenciesScreen() {
         value={tab}
         onChange={setTab}
       />
-      <OperationStatus projectId={project.id} />
+      <OperationStatus project={project} />
       {tab === 'search' && (
         <SearchTab project={project} actions={actions} query={query} onChangeQuery={setQuery} />
       )}

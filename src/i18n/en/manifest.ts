@@ -9,10 +9,6 @@ export const manifest = {
   noChanges: 'No changes to save.',
   fixErrors: 'Fix the marked fields to save.',
   fixYaml: 'Fix the YAML error to save.',
-  discardTitle: 'Discard your changes?',
-  discardMessage: 'Your changes to pubspec.yaml have not been saved.',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
   conflictTitle: 'pubspec.yaml has changed',
   conflictMessage:
     'The same lines were changed elsewhere while you were editing. Which version do you want to keep?',
@@ -22,7 +18,7 @@ export const manifest = {
   missingManifestMessage: 'Restore it from Git, or create it in Files.',
   rawLabel: 'pubspec.yaml',
   add: 'Add',
-  missingFile: 'Not found in the project. The build will fail.',
+  missingFile: 'Missing, so the build will fail',
   about: {
     name: 'Name',
     nameHint: 'Imports that start with package:{{name}}/ must be changed to match.',
@@ -78,6 +74,8 @@ export const manifest = {
   } satisfies Record<ManifestIssue, string>,
   errors: {
     invalidYaml: 'Line {{lineNumber}} of pubspec.yaml is not valid YAML: {{detail}}',
+    invisibleCharacter:
+      'Line {{lineNumber}} of pubspec.yaml has a full-width space, a no-break space or an old Mac line ending. Retype it with ordinary ones.',
     missingName: 'pubspec.yaml needs a name.',
     invalidField: '“{{field}}” on line {{lineNumber}} of pubspec.yaml has the wrong form.',
     tooLarge: 'pubspec.yaml is over 200,000 characters, which is too large to read.',

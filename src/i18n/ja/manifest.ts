@@ -9,10 +9,6 @@ export const manifest: Translation<typeof source> = {
   noChanges: '保存する変更はありません。',
   fixErrors: 'エラーのある項目を修正すると保存できます。',
   fixYaml: 'YAML のエラーを修正すると保存できます。',
-  discardTitle: '変更を破棄しますか？',
-  discardMessage: 'pubspec.yaml の変更はまだ保存されていません。',
-  discard: '破棄',
-  keepEditing: '編集を続ける',
   conflictTitle: 'pubspec.yaml が変更されています',
   conflictMessage: '編集中に、同じ行がほかの場所で変更されました。どちらを残しますか？',
   keepMine: 'この画面の内容を残す',
@@ -21,7 +17,7 @@ export const manifest: Translation<typeof source> = {
   missingManifestMessage: 'Git から復元するか、「ファイル」で作成してください。',
   rawLabel: 'pubspec.yaml',
   add: '追加',
-  missingFile: 'プロジェクトに見つかりません。ビルドは失敗します。',
+  missingFile: 'ファイルがないため、ビルドは失敗します',
   about: {
     name: '名前',
     nameHint: 'package:{{name}}/ で始まるインポートも合わせて変更してください。',
@@ -77,6 +73,8 @@ export const manifest: Translation<typeof source> = {
   },
   errors: {
     invalidYaml: 'pubspec.yaml の {{lineNumber}} 行目が YAML として正しくありません: {{detail}}',
+    invisibleCharacter:
+      'pubspec.yaml の {{lineNumber}} 行目に、全角スペース、ノーブレークスペース、または CR だけの改行があります。通常のスペースや改行に置き換えてください。',
     missingName: 'pubspec.yaml には name が必要です。',
     invalidField: 'pubspec.yaml の {{lineNumber}} 行目にある「{{field}}」の形式が正しくありません。',
     tooLarge: 'pubspec.yaml が 200,000 文字を超えているため、読み込めません。',

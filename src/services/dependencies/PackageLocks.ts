@@ -38,7 +38,7 @@ export class PackageLocks {
   runStoppable<Result>(
     projectId: string,
     task: (signal: AbortSignal) => Promise<Result>,
-    controller = new AbortController(),
+    controller: AbortController,
   ): Promise<Result> {
     const completion = this.runExclusive(projectId, () => task(controller.signal), controller.signal).finally(
       () => this.trackedTasks.delete(controller),

@@ -17,7 +17,8 @@ import type { PubOptions, PubRunner } from './PubRunner';
 const RESOLUTION_INPUT_NAMES = new Set(['pubspec.yaml', 'pubspec_overrides.yaml', 'pubspec.lock']);
 
 export type ResolveResult = { status: 'upToDate' | 'resolved' } | { status: 'failed'; failure: PubFailure };
-type ResolveState = ResolveResult | { status: 'resolving' };
+/** Only automatic resolving has `cancel`. A build or a preview cancels its own. */
+type ResolveState = ResolveResult | { status: 'resolving'; cancel?: () => void };
 
 interface Dependencies extends CoreServices {
   projects: ProjectService;
@@ -47,13 +48,13 @@ export class PackageResolver {
   }
 
   /** The caller holds the package lock. */
-  async resolvePackages(project: Project, options: PubOptions): Promise<ResolveResult> {
+  async resolvePackages(project: Project, options: PubOptions, cancel?: () => void): Promise<ResolveResult> {
     const { platform, events, pub } = this.dependencies;
     if (await isResolutionCurrent(platform.fileSystem, project)) {
       this.unresolvedInputs.delete(project.id);
       return this.publishState(project.id, { status: 'upToDate' });
     }
-    this.publishState(project.id, { status: 'resolving' });
+    this.publishState(project.id, { status: 'resolving', cancel });
     try {
       // Read before pub starts, so that a save while it runs is not taken for inputs that failed.
       const inputs = await this.readInputs(project);
@@ -74,19 +75,19 @@ export class PackageResolver {
   scheduleResolve(projectId: string): void {
     if (this.scheduledProjectIds.has(projectId)) return;
     this.scheduledProjectIds.add(projectId);
-    this.dependencies.locks
-      .runStoppable(projectId, (signal) => {
-        this.scheduledProjectIds.delete(projectId);
-        return this.resolveChangedInputs(projectId, signal);
-      })
-      .catch((error: unknown) => {
-        this.scheduledProjectIds.delete(projectId);
-        if (isCancellation(error)) return;
-        this.publishState(projectId, {
-          status: 'failed',
-          failure: { kind: 'unknown', output: getErrorText(error) },
-        });
+    const controller = new AbortController();
+    const resolveInputs = () => {
+      this.scheduledProjectIds.delete(projectId);
+      return this.resolveChangedInputs(projectId, controller);
+    };
+    this.dependencies.locks.runStoppable(projectId, resolveInputs, controller).catch((error: unknown) => {
+      this.scheduledProjectIds.delete(projectId);
+      if (isCancellation(error)) return;
+      this.publishState(projectId, {
+        status: 'failed',
+        failure: { kind: 'unknown', output: getErrorText(error) },
       });
+    });
   }
 
   /** Like `scheduleResolve`, also for inputs that failed before. */
@@ -99,11 +100,11 @@ export class PackageResolver {
     this.store.setState({ [projectId]: undefined });
   }
 
-  private async resolveChangedInputs(projectId: string, signal: AbortSignal): Promise<void> {
+  private async resolveChangedInputs(projectId: string, controller: AbortController): Promise<void> {
     const project = await this.dependencies.projects.getProject(projectId);
     const inputs = await this.readInputs(project);
     if (inputs === null || inputs === this.unresolvedInputs.get(projectId)) return;
-    await this.resolvePackages(project, { signal });
+    await this.resolvePackages(project, { signal: controller.signal }, () => controller.abort());
   }
 
   /** Null when the project has no manifest. */

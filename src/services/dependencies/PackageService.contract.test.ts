@@ -179,6 +179,17 @@ describe('rollBack', () => {
     expect(await readPubFiles(project)).toEqual(originalFiles);
   });
 
+  test('works when the manifest had an unresolved dependency at the time of the update', async () => {
+    const { app, packages, project, originalFiles } = await createFixture({ http: '1.2.2' });
+    const manifest = originalFiles.manifest.replace('  http:', '  mocktail: any\n  http:');
+    await writeProjectFiles(app, project, { 'pubspec.yaml': manifest });
+    const backup = await updatePackages(app, project);
+
+    await packages.rollBack(project, backup.id);
+
+    expect((await readPubFiles(project)).lock).toContain('version: "1.2.2"');
+  });
+
   test('works offline after Remove unused', async () => {
     const { app, packages, project, originalFiles } = await createFixture({ http: '1.2.2' });
     const backup = await updatePackages(app, project);

@@ -98,9 +98,12 @@ export class PackageService {
   }
 
   updatePackages(project: Project, updates: PackageUpdate[]): Promise<void> {
-    return this.runOperation(project, { kind: 'update' }, (options) =>
-      this.commands.updatePackages(project, updates, options),
-    );
+    return this.runOperation(project, { kind: 'update' }, async (options) => {
+      // Roll back needs a lock file that matches the manifest. If resolving fails, the update may be the fix.
+      await this.dependencies.editor.saveAll(project);
+      await this.resolvePackages(project, options);
+      await this.commands.updatePackages(project, updates, options);
+    });
   }
 
   rollBack(project: Project, backupId: string): Promise<void> {

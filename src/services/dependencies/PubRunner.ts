@@ -15,7 +15,10 @@ export interface PubOptions {
   onOutput?: (text: string) => void;
 }
 
-export type PubResult = { stdout: string; failure: PubFailure | null };
+interface PubResult {
+  stdout: string;
+  failure: PubFailure | null;
+}
 
 /** Runs `flutter pub`. The caller holds the project's package lock. */
 export class PubRunner {
@@ -61,7 +64,9 @@ export class PubRunner {
     const [uncachedPackage] = await this.listUncachedPackages(lockFile);
     const isOnline = this.core.network.isOnline();
     if (uncachedPackage && !isOnline) return { kind: 'missingPackage', packageName: uncachedPackage.name };
-    const args = ['get', '--enforce-lockfile', ...(isOnline ? [] : ['--offline'])];
+    const needsNetwork =
+      uncachedPackage !== undefined || [...lockFile.values()].some(({ source }) => source === 'git');
+    const args = ['get', '--enforce-lockfile', ...(isOnline && needsNetwork ? [] : ['--offline'])];
     return (await this.runPub(project, args, options)).failure;
   }
 

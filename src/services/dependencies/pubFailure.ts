@@ -13,7 +13,8 @@ const MAX_OUTPUT_LENGTH = 4000;
 const FLUTTER_NOISE_PATTERN =
   /^(Flutter assets will be downloaded from .*|Failed to update packages\.)\r?$/gm;
 const NOT_FETCHED_PATTERN = /(?:trying to find package (\w+) at |could not find package (\w+) in cache)/;
-const NOT_CACHED_VERSION_PATTERN = /(?:depends on|no versions of) (\w+) (?:(?:\S+ ){1,2}which doesn't )?match/;
+const NOT_CACHED_VERSION_PATTERN =
+  /(?:depends on|no versions of) (\w+) (?:(?:\S+ ){1,2}which doesn't )?match/;
 const SDK_PATTERN =
   /The current (Dart|Flutter) SDK version is|no lower-bound SDK constraint|enable null safety/;
 

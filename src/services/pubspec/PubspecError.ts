@@ -1,7 +1,13 @@
 import { AppError, type ErrorParameters } from '../core/AppError';
 
 export type PubspecErrorCode =
-  'editConflict' | 'invalidYaml' | 'missingName' | 'invalidField' | 'tooLarge' | 'unsupportedEdit';
+  | 'editConflict'
+  | 'invalidYaml'
+  | 'invisibleCharacter'
+  | 'missingName'
+  | 'invalidField'
+  | 'tooLarge'
+  | 'unsupportedEdit';
 
 export class PubspecError extends AppError<PubspecErrorCode> {
   /** 1-based. It is 1 when the error concerns the whole file. */

@@ -86,7 +86,7 @@ describe('setDependencyConstraint', () => {
     const text = `${NAME}shared: &shared\n  a: any\ndependencies: *shared\n`;
 
     expect(() => setDependencyConstraint(text, 'dependencies', 'b', 'any')).toThrow(
-      expect.objectContaining({ code: 'unsupportedEdit', lineNumber: 4 }),
+      expect.objectContaining({ code: 'unsupportedEdit', lineNumber: 4 }) as Error,
     );
   });
 });
@@ -109,7 +109,7 @@ describe('removeDependency', () => {
     const text = `${NAME}dependencies:\n  a: &v ^1.0.0\n  b: *v\n`;
 
     expect(() => removeDependency(text, 'dependencies', 'a')).toThrow(
-      expect.objectContaining({ code: 'unsupportedEdit' }),
+      expect.objectContaining({ code: 'unsupportedEdit' }) as Error,
     );
   });
 });

@@ -56,6 +56,8 @@ test('reads a file with a BOM and CRLF like a clean one', () => {
 test.each([
   ['a duplicate key', 'name: a\n\nname: b\n', 'invalidYaml', 3],
   ['a tab as indentation', 'name: a\ndependencies:\n\thttp: any\n', 'invalidYaml', 3],
+  ['a full-width space after a colon', 'name: a\nversion:\u30001.0.0\nb: c\n', 'invisibleCharacter', 2],
+  ['CR line endings', 'name: a\rversion: 1.0.0\r', 'invisibleCharacter', 1],
   ['an unknown anchor', 'name: a\nversion: *missing\n', 'invalidYaml', 2],
   ['merge conflict markers', 'name: a\n<<<<<<< HEAD\nversion: 1.0.0\n=======\n', 'invalidYaml', 2],
   ['a list of dependencies', 'name: a\ndependencies:\n  - http\n', 'invalidField', 3],

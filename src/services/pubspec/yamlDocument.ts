@@ -3,6 +3,7 @@ import { type Document, isNode, parseDocument, visit } from 'yaml';
 import { PubspecError } from './PubspecError';
 
 const MAX_TEXT_LENGTH = 200_000;
+const INVISIBLE_CHARACTER_PATTERN = /(^|:) *[\u00A0\u3000]|\r./;
 
 export type YamlPath = (string | number)[];
 
@@ -28,6 +29,11 @@ export function parseYamlDocument(text: string): Document {
 
 export function createSyntaxError(text: string, offset: number, detail: string): PubspecError {
   const lineNumber = getLineNumber(text, offset);
+  // The parser's own message describes a line that looks right on screen.
+  if (INVISIBLE_CHARACTER_PATTERN.test(text.split('\n')[lineNumber - 1] ?? '')) {
+    const message = `Line ${lineNumber} has U+00A0, U+3000 or a CR without LF`;
+    return new PubspecError('invisibleCharacter', message, { lineNumber });
+  }
   return new PubspecError('invalidYaml', `Invalid YAML on line ${lineNumber}: ${detail}`, {
     lineNumber,
     detail,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/atoms/Button';
 import { Chip } from '@/components/atoms/Chip';
 import { Text } from '@/components/atoms/Text';
+import { ChipRow } from '@/components/molecules/ChipRow';
 import { Row } from '@/components/molecules/Row';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
@@ -63,15 +64,17 @@ export function CacheHeader({
         </RowGroup>
       )}
       <View role="radiogroup" aria-label={t('cache.role')} style={styles.filters}>
-        {ROLE_FILTERS.map((role) => (
-          <Chip
-            key={role}
-            role="radio"
-            label={t(`roles.${role}`)}
-            isSelected={role === roleFilter}
-            onPress={() => onChangeRoleFilter(role)}
-          />
-        ))}
+        <ChipRow>
+          {ROLE_FILTERS.map((role) => (
+            <Chip
+              key={role}
+              role="radio"
+              label={t(`roles.${role}`)}
+              isSelected={role === roleFilter}
+              onPress={() => onChangeRoleFilter(role)}
+            />
+          ))}
+        </ChipRow>
       </View>
     </Section>
   );
@@ -86,5 +89,5 @@ function formatTotalSize(cachedPackages: CachedPackage[], measurements: PackageM
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  filters: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.xs },
+  filters: { paddingTop: spacing.xs },
 }));

@@ -7,29 +7,30 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { usePackageOperation } from '@/hooks/useProjectPackages';
 import { useServices } from '@/hooks/useServices';
 import { isOperationActive } from '@/services/dependencies/PackageOperations';
+import type { Project } from '@/services/projects/Project';
 
 import { FailureNotice } from './FailureNotice';
 import { LogSheet } from './LogSheet';
 import { ResolveStatus } from './ResolveStatus';
 import { StatusCard } from './StatusCard';
 
-type Props = { projectId: string };
+type Props = { project: Project };
 
 /** The progress or the outcome of the user's last operation, or else of the automatic resolving. */
-export function OperationStatus({ projectId }: Props) {
+export function OperationStatus({ project }: Props) {
   const { t } = useTranslation(['dependencies', 'ui']);
   const { operations } = useServices().packages;
-  const operation = usePackageOperation(projectId);
+  const operation = usePackageOperation(project.id);
   const [isLogOpen, setIsLogOpen] = useState(false);
   // A toast confirms a package that was added or removed.
   const isConfirmedByToast = operation?.status === 'succeeded' && operation.packageName !== undefined;
   if (!operation || operation.status === 'cancelled' || isConfirmedByToast) {
     if (isLogOpen) setIsLogOpen(false);
-    return <ResolveStatus projectId={projectId} />;
+    return <ResolveStatus project={project} />;
   }
 
   const { kind, packageName: name = '', log } = operation;
-  const dismissOperation = () => operations.dismissOperation(projectId);
+  const dismissOperation = () => operations.dismissOperation(project.id);
   const isActive = isOperationActive(operation);
   const title = t(`operation.${operation.status === 'waiting' ? 'running' : operation.status}.${kind}`, {
     name,
@@ -55,7 +56,7 @@ export function OperationStatus({ projectId }: Props) {
           <IconButton
             icon={X}
             label={t(isActive ? 'ui:cancel' : 'ui:dismiss')}
-            onPress={isActive ? () => operations.cancelOperation(projectId) : dismissOperation}
+            onPress={isActive ? () => operations.cancelOperation(project.id) : dismissOperation}
           />
         </StatusCard>
       )}

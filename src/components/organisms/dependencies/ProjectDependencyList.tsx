@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +7,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonList } from '@/components/molecules/SkeletonList';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { useIsPackageOperationActive, useProjectPackages } from '@/hooks/useProjectPackages';
-import { routes } from '@/routes';
 import type { Project } from '@/services/projects/Project';
 
 import { DependencyRow } from './DependencyRow';
@@ -22,23 +19,13 @@ type Props = { project: Project; actions: PackageActions };
 
 export function ProjectDependencyList({ project, actions }: Props) {
   const { t } = useTranslation('dependencies');
-  const getErrorMessage = useErrorMessage();
   const query = useProjectPackages(project);
   const isBusy = useIsPackageOperationActive(project.id);
   const [isExpanded, setIsExpanded] = useState(false);
 
   if (query.isPending) return <SkeletonList rowCount={3} />;
-  if (query.isError) {
-    const openManifest = () => router.navigate(routes.projectPage(project.id, 'manifest'));
-    return (
-      <Notice
-        tone="danger"
-        title={t('installed.invalidManifest')}
-        message={getErrorMessage(query.error)}
-        action={{ label: t('installed.fixManifest'), onPress: openManifest }}
-      />
-    );
-  }
+  // The status above the tabs explains a manifest that cannot be read.
+  if (query.isError) return null;
 
   // The SDK's own packages come with Flutter, and the manifest editor lists them.
   const dependencies = query.data.dependencies.filter(({ dependency }) => dependency.source !== 'sdk');

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { ActionBar } from '@/components/molecules/ActionBar';
 import { SkeletonList } from '@/components/molecules/SkeletonList';
 import { StateMessage } from '@/components/molecules/StateMessage';
 import { useIsPackageOperationActive, usePackageUpdates } from '@/hooks/useProjectPackages';
-import { selectUpdates } from '@/services/dependencies/packageUpdates';
+import { type PackageUpdate, selectUpdates } from '@/services/dependencies/packageUpdates';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
 
@@ -18,6 +18,8 @@ import { TabScrollView } from './TabScrollView';
 import { UpdatePreview } from './UpdatePreview';
 import type { PackageActions } from './usePackageActions';
 
+const NO_UPDATES: PackageUpdate[] = [];
+
 type Props = { project: Project; actions: PackageActions };
 
 export function UpdateTab({ project, actions }: Props) {
@@ -26,7 +28,8 @@ export function UpdateTab({ project, actions }: Props) {
   const query = usePackageUpdates(project);
   const isBusy = useIsPackageOperationActive(project.id);
   const [optInNames, setOptInNames] = useState<string[]>([]);
-  const updates = query.isSuccess ? query.data : [];
+  // A large project has over a hundred rows, so they render without blocking input.
+  const updates = useDeferredValue(query.isSuccess ? query.data : NO_UPDATES, NO_UPDATES);
   const selectedUpdates = selectUpdates(updates, optInNames);
   const count = selectedUpdates.length;
 
@@ -46,7 +49,7 @@ export function UpdateTab({ project, actions }: Props) {
             onRetry={() => query.refetch()}
           />
         )}
-        {query.isSuccess && updates.length === 0 && (
+        {query.isSuccess && query.data.length === 0 && (
           <StateMessage
             icon={CircleCheck}
             title={t('update.upToDateTitle')}

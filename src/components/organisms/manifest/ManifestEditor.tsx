@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ActionBar } from '@/components/molecules/ActionBar';
 import { Notice } from '@/components/molecules/Notice';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { StateMessage } from '@/components/molecules/StateMessage';
 import { DetailScreen } from '@/components/templates/DetailScreen';
 import { FormScreen } from '@/components/templates/FormScreen';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
@@ -13,6 +14,7 @@ import type { Project } from '@/services/projects/Project';
 import { PubspecError } from '@/services/pubspec/PubspecError';
 
 import { useErrorToast } from '../common/useErrorToast';
+import { useDiscardGuard } from '../signing/useDiscardGuard';
 import { AppFields } from './AppFields';
 import { ManifestLists } from './ManifestLists';
 import { RawYamlEditor } from './RawYamlEditor';
@@ -22,11 +24,12 @@ type Mode = 'form' | 'raw';
 type Props = { project: Project; savedText: string };
 
 export function ManifestEditor({ project, savedText }: Props) {
-  const { t } = useTranslation('manifest');
+  const { t } = useTranslation(['manifest', 'common']);
   const getErrorMessage = useErrorMessage();
   const showError = useErrorToast();
   const draft = useManifestDraft(project, savedText);
   const saveDraft = useManifestSaving(draft);
+  useDiscardGuard(draft.isDirty);
   const { pubspec } = draft;
   const error = pubspec instanceof PubspecError ? pubspec : null;
   const [mode, setMode] = useState<Mode>('form');
@@ -67,6 +70,13 @@ export function ManifestEditor({ project, savedText }: Props) {
     />
   );
 
+  if (error?.code === 'tooLarge' && !draft.isDirty) {
+    return (
+      <DetailScreen title={t('title')} subtitle={project.name}>
+        <StateMessage kind="error" title={t('common:loadFailed')} message={getErrorMessage(error)} />
+      </DetailScreen>
+    );
+  }
   if (mode === 'raw' || pubspec instanceof PubspecError) {
     return (
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 
 import type { Project } from '@/services/projects/Project';
 import type { Pubspec } from '@/services/pubspec/pubspec';
@@ -13,6 +13,9 @@ type Props = { project: Project; pubspec: Pubspec; text: string; onChangeText: (
 /** Memoized, so that typing in the fields above does not render a hundred rows again. */
 export const ManifestLists = memo(function ManifestLists({ project, pubspec, text, onChangeText }: Props) {
   const showError = useErrorToast();
+  // The rows follow the fields in an interruptible render, so a long manifest does not delay the screen.
+  const hasMounted = useDeferredValue(true, false);
+  if (!hasMounted) return null;
 
   function applyEdit(edit: (text: string) => string) {
     try {

@@ -1,4 +1,3 @@
-import { usePreventRemove } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useDialogs } from '@/components/overlays/useDialogs';
@@ -8,27 +7,12 @@ import { PubspecError } from '@/services/pubspec/PubspecError';
 
 import { useErrorToast } from '../common/useErrorToast';
 
-/** Returns a function that saves the draft, and asks before the screen closes with unsaved edits. */
+/** Returns a function that saves the draft, and asks which version to keep after a conflict. */
 export function useManifestSaving(draft: ManifestDraft): () => Promise<void> {
   const { t } = useTranslation('manifest');
   const dialogs = useDialogs();
   const toast = useToast();
   const showError = useErrorToast();
-
-  async function confirmLeaving(leaveScreen: () => void) {
-    const isConfirmed = await dialogs.confirm({
-      title: t('discardTitle'),
-      message: t('discardMessage'),
-      confirmLabel: t('discard'),
-      cancelLabel: t('keepEditing'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await draft.discardEdits();
-    leaveScreen();
-  }
-
-  usePreventRemove(draft.isDirty, ({ repeat }) => void confirmLeaving(repeat));
 
   async function resolveConflict() {
     const choice = await dialogs.choose({
