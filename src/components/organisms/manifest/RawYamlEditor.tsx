@@ -53,7 +53,7 @@ export function RawYamlEditor({ text, errorLineNumber, onChangeText }: Props) {
           ]}
         />
       )}
-      <Text aria-hidden variant="code" color="textSecondary" align="right" style={styles.lineNumbers}>
+      <Text aria-hidden variant="code" color="textTertiary" align="right" style={styles.lineNumbers}>
         {lines.map((_, index) => index + 1).join('\n')}
       </Text>
       <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.inputArea}>
@@ -92,7 +92,7 @@ const useStyles = createStyles(({ colors, radii, typography }) => ({
   },
   content: { flexGrow: 1, flexDirection: 'row', paddingVertical: spacing.md },
   errorLine: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.dangerSoft },
-  lineNumbers: { flexShrink: 0, lineHeight: LINE_HEIGHT, paddingHorizontal: spacing.md, opacity: 0.8 },
+  lineNumbers: { flexShrink: 0, lineHeight: LINE_HEIGHT, paddingHorizontal: spacing.md },
   inputArea: { flexGrow: 1 },
   input: {
     ...typography.code,
