@@ -21,7 +21,7 @@ const settingsSchema = z.object({
   /** Sizes in dp of the tablet workspace's panes, as dragged. The layout clamps them to the window. */
   filesPaneWidth: z.number().catch(260),
   previewPaneWidth: z.number().catch(380),
-  bottomPaneHeight: z.number().catch(200),
+  bottomPaneHeight: z.number().catch(260),
   /** The share of the phone workspace's height that the preview takes below the code. */
   previewSplitRatio: z.number().catch(0.48),
   hasSeenUninstallReminder: z.boolean().catch(false),
