@@ -11,6 +11,7 @@ import { Button } from '@/components/atoms/Button';
 import { IconCircle } from '@/components/atoms/IconCircle';
 import { Spinner } from '@/components/atoms/Spinner';
 import { Text } from '@/components/atoms/Text';
+import type { Action } from '@/components/molecules/Action';
 import { CodeBlock } from '@/components/molecules/CodeBlock';
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useTrustGate } from '@/components/organisms/common/useTrustGate';
@@ -18,8 +19,7 @@ import { useAnalysis } from '@/hooks/useAnalysis';
 import { useServices } from '@/hooks/useServices';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
-
-const ICON_SIZE = 52;
+import { useWindowClass } from '@/theme/useWindowClass';
 
 const appearanceByStatus = {
   starting: null,
@@ -33,61 +33,63 @@ const appearanceByStatus = {
 
 type Props = { project: Project };
 
-/** The Problems pane without problems. It is compact, because on a tablet the pane is a short strip. */
+/** The Problems pane without problems: centred on a phone, and one row in the short pane of a tablet. */
 export function AnalysisStatusMessage({ project }: Props) {
   const { t } = useTranslation('editor');
   const { analysis } = useServices();
   const styles = useStyles();
   const showError = useErrorToast();
   const confirmTrust = useTrustGate();
+  const isTablet = useWindowClass() === 'tablet';
   const status = useAnalysis(project, (state) => (state.status === 'stopped' ? 'starting' : state.status));
   const crashDetail = useAnalysis(project, (state) => state.crashDetail);
+
   const appearance = appearanceByStatus[status];
+  const iconSize = isTablet ? 44 : 76;
+  const align = isTablet ? 'left' : 'center';
+  const actions: Partial<Record<typeof status, Action>> = {
+    untrusted: { label: t('analysis.trust'), onPress: () => confirmTrust(project.id).catch(showError) },
+    crashed: {
+      label: t('analysis.restart'),
+      icon: RotateCcw,
+      onPress: () => analysis.startAnalysis(project).catch(showError),
+    },
+  };
+  const action = actions[status];
 
   return (
-    <ScrollView contentContainerStyle={styles.container}>
-      <View role="status" style={styles.summary}>
-        <View style={styles.icon}>
-          {appearance ? <IconCircle {...appearance} size={ICON_SIZE} /> : <Spinner size={28} />}
+    <ScrollView contentContainerStyle={[styles.container, !isTablet && styles.centered]}>
+      <View style={isTablet ? styles.row : styles.column}>
+        <View style={[styles.icon, { width: iconSize, height: iconSize }]}>
+          {appearance ? <IconCircle {...appearance} size={iconSize} /> : <Spinner size={iconSize / 2} />}
         </View>
-        <Text role="heading" variant="heading" align="center">
-          {t(`analysis.${status}.title`)}
-        </Text>
-        <Text variant="callout" color="textSecondary" align="center">
-          {t(`analysis.${status}.message`)}
-        </Text>
+        <View role="status" style={[styles.texts, isTablet && styles.rowTexts]}>
+          <Text role="heading" variant={isTablet ? 'bodyStrong' : 'title'} align={align}>
+            {t(`analysis.${status}.title`)}
+          </Text>
+          <Text variant={isTablet ? 'callout' : 'body'} color="textSecondary" align={align}>
+            {t(`analysis.${status}.message`)}
+          </Text>
+        </View>
+        {action && <Button size={isTablet ? 'small' : 'large'} {...action} />}
       </View>
-      {status === 'untrusted' && (
-        <Button
-          size="medium"
-          label={t('analysis.trust')}
-          onPress={() => confirmTrust(project.id).catch(showError)}
-        />
-      )}
-      {status === 'crashed' && (
-        <Button
-          size="medium"
-          icon={RotateCcw}
-          label={t('analysis.restart')}
-          onPress={() => analysis.startAnalysis(project).catch(showError)}
-        />
-      )}
       {crashDetail && <CodeBlock code={crashDetail} />}
     </ScrollView>
   );
 }
 
 const useStyles = createStyles(({ sizes, spacing }) => ({
-  container: {
+  container: { gap: spacing.lg, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
+  centered: {
     flexGrow: 1,
     alignSelf: 'center',
     justifyContent: 'center',
-    gap: spacing.lg,
     width: '100%',
     maxWidth: sizes.maxDialogWidth,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.md,
   },
-  summary: { alignItems: 'center', gap: spacing.xs },
-  icon: { height: ICON_SIZE, justifyContent: 'center', marginBottom: spacing.xs },
+  column: { gap: spacing.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  icon: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  texts: { gap: spacing.xs },
+  rowTexts: { flex: 1, minWidth: 160 },
 }));

@@ -40,6 +40,23 @@ export function ProblemFileHeader({ relativePath, problemCount }: HeaderProps) {
 
 type RowProps = { problem: Problem; onPress: () => void };
 
+/** For the short pane below the code on a tablet. The advice shows in the code, at the problem. */
+export function CompactProblemRow({ problem: { severity, lineNumber, message }, onPress }: RowProps) {
+  const { t } = useTranslation('editor');
+  const styles = useStyles();
+  return (
+    <PressableScale pressedScale={0.99} onPress={onPress} style={styles.compactRow}>
+      <Icon {...appearanceBySeverity[severity]} size={18} label={t(`severities.${severity}`)} />
+      <Text variant="callout" numberOfLines={2} style={styles.texts}>
+        {message.split('\n')[0]}
+      </Text>
+      <Text variant="caption" color="textTertiary">
+        {t('line', { lineNumber })}
+      </Text>
+    </PressableScale>
+  );
+}
+
 export function ProblemRow({ problem, onPress }: RowProps) {
   const { t } = useTranslation('editor');
   const styles = useStyles();
@@ -85,5 +102,6 @@ const useStyles = createStyles(({ colors, radii, spacing }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  compactRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 44 },
   texts: { flex: 1, gap: 3 },
 }));

@@ -13,9 +13,10 @@ import { showWorkspacePane } from '@/hooks/useWorkspacePane';
 import type { Problem } from '@/services/analysis/Problem';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
+import { useWindowClass } from '@/theme/useWindowClass';
 
 import { AnalysisStatusMessage } from './AnalysisStatusMessage';
-import { ProblemFileHeader, ProblemRow } from './ProblemRows';
+import { CompactProblemRow, ProblemFileHeader, ProblemRow } from './ProblemRows';
 
 type FileGroup = { path: string; problemCount: number };
 
@@ -23,12 +24,11 @@ type Props = { project: Project };
 
 /** Fills its parent. */
 export function ProblemsPane({ project }: Props) {
-  const { t } = useTranslation('editor');
   const { editor } = useServices();
   const styles = useStyles();
   const showError = useErrorToast();
   const problems = useAnalysis(project, (state) => state.problems);
-  const isAnalyzing = useAnalysis(project, ({ status }) => status === 'analyzing');
+  const isTablet = useWindowClass() === 'tablet';
   const rows = useMemo(() => insertFileHeaders(problems), [problems]);
   if (problems.length === 0) return <AnalysisStatusMessage project={project} />;
 
@@ -38,6 +38,34 @@ export function ProblemsPane({ project }: Props) {
       .then(() => showWorkspacePane(project.id, 'code'), showError);
   }
 
+  const Row = isTablet ? CompactProblemRow : ProblemRow;
+  return (
+    <View style={styles.pane}>
+      <FlashList
+        data={rows}
+        getItemType={(row) => ('message' in row ? 'problem' : 'file')}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={isTablet ? null : <ProblemSummary project={project} />}
+        renderItem={({ item }) =>
+          'message' in item ? (
+            <Row problem={item} onPress={() => openProblem(item)} />
+          ) : (
+            <ProblemFileHeader
+              relativePath={relative(project.rootDirectory, item.path)}
+              problemCount={item.problemCount}
+            />
+          )
+        }
+      />
+    </View>
+  );
+}
+
+function ProblemSummary({ project }: Props) {
+  const { t } = useTranslation('editor');
+  const styles = useStyles();
+  const { problems, status } = useAnalysis(project, (state) => state);
   const summary = (['error', 'warning', 'info'] as const)
     .map((severity) => ({
       severity,
@@ -48,31 +76,11 @@ export function ProblemsPane({ project }: Props) {
     .join(' · ');
 
   return (
-    <View style={styles.pane}>
-      <FlashList
-        data={rows}
-        getItemType={(row) => ('message' in row ? 'problem' : 'file')}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.list}
-        ListHeaderComponent={
-          <View style={styles.summary}>
-            <Text role="status" variant="caption" color="textTertiary">
-              {summary}
-            </Text>
-            {isAnalyzing && <Spinner size={14} label={t('analysis.analyzing.title')} />}
-          </View>
-        }
-        renderItem={({ item }) =>
-          'message' in item ? (
-            <ProblemRow problem={item} onPress={() => openProblem(item)} />
-          ) : (
-            <ProblemFileHeader
-              relativePath={relative(project.rootDirectory, item.path)}
-              problemCount={item.problemCount}
-            />
-          )
-        }
-      />
+    <View style={styles.summary}>
+      <Text role="status" variant="caption" color="textTertiary">
+        {summary}
+      </Text>
+      {status === 'analyzing' && <Spinner size={14} label={t('analysis.analyzing.title')} />}
     </View>
   );
 }
@@ -94,6 +102,6 @@ function insertFileHeaders(problems: Problem[]): (FileGroup | Problem)[] {
 
 const useStyles = createStyles(({ spacing }) => ({
   pane: { flex: 1 },
-  list: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm, paddingBottom: spacing.xl },
-  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  list: { paddingHorizontal: spacing.screen, paddingBottom: spacing.xl },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.sm },
 }));

@@ -3,11 +3,13 @@ import {
   type Completion,
   type CompletionContext,
   type CompletionResult,
+  completionStatus,
   insertCompletionText,
   pickedCompletion,
   snippet,
 } from '@codemirror/autocomplete';
 import type { Extension } from '@codemirror/state';
+import { EditorView, type ViewUpdate } from '@codemirror/view';
 
 import type { CompletionOption } from '@/services/editor/viewProtocol';
 
@@ -16,12 +18,18 @@ import type { HostLink } from './viewOptions';
 const IDENTIFIER = /^[\w$]*$/;
 
 export function createCompletion(host: HostLink): Extension {
-  return autocompletion({
+  const completion = autocompletion({
     override: [(context) => getCompletions(context, host)],
     // The default of 100 ms would be most of the time that a completion takes.
     activateOnTypingDelay: 0,
     maxRenderedOptions: 16,
   });
+  return [completion, EditorView.updateListener.of(makeListFocusable)];
+}
+
+/** WCAG asks that a scrolling region can take the keyboard focus, and CodeMirror has no option for it. */
+function makeListFocusable({ state, view }: ViewUpdate): void {
+  if (completionStatus(state)) view.dom.querySelector('[role=listbox]')?.setAttribute('tabindex', '0');
 }
 
 async function getCompletions(context: CompletionContext, host: HostLink): Promise<CompletionResult | null> {
