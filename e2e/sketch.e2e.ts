@@ -19,7 +19,8 @@ const getButton = (page: Page, name: string) => page.getByRole('button', { name,
 /** Creates the prompt and returns the lines under its Scaffold. */
 async function readWidgetTree(page: Page): Promise<string[]> {
   await getButton(page, 'Create prompt').click();
-  const prompt = await page.getByRole('dialog', { name: 'Prompt' }).getByText('Scaffold').innerText();
+  await expect(page.getByRole('dialog', { name: 'Prompt copied' })).toContainText('Scaffold');
+  const prompt = await page.evaluate(() => navigator.clipboard.readText());
   return prompt.split('\nScaffold\n')[1]?.split('\n') ?? [];
 }
 

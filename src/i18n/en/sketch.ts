@@ -21,7 +21,6 @@ export const sketch = {
     undo: 'Undo',
     redo: 'Redo',
     createPrompt: 'Create prompt',
-    promptTitle: 'Prompt',
     promptCopied: 'Prompt copied',
     copyAgain: 'Copy again',
     saveFailed: 'Your latest changes are not saved',

@@ -22,7 +22,7 @@ export const annotate: Translation<typeof source> = {
   noWidget: 'プロジェクトのウィジェットはありません',
   markCount_other: 'メモ {{count}} 件',
   shareImage: '画像を共有',
-  promptSubtitle: '画像と一緒に AI アシスタントに渡してください。',
+  promptSubtitle: '画像と一緒に AI に渡します。',
   delete: {
     action: '削除',
     label: '{{name}} を削除',

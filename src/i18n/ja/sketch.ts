@@ -7,7 +7,7 @@ export const sketch: Translation<typeof source> = {
   defaultName: '画面 {{number}}',
   empty: {
     title: '次の画面をスケッチ',
-    message: 'ウィジェットを並べて画面を描き、AI アシスタントに渡すプロンプトにしましょう。',
+    message: 'ウィジェットを並べて画面を描き、\nAI に渡すプロンプトにしましょう。',
   },
   rename: { action: '名前を変更', title: 'スケッチの名前を変更', label: '名前' },
   delete: {
@@ -21,8 +21,7 @@ export const sketch: Translation<typeof source> = {
     undo: '元に戻す',
     redo: 'やり直す',
     createPrompt: 'プロンプト作成',
-    promptTitle: 'プロンプト',
-    promptCopied: 'プロンプトをコピーしました',
+    promptCopied: 'コピーしました',
     copyAgain: 'もう一度コピー',
     saveFailed: '最新の変更を保存できていません',
   },
@@ -46,7 +45,7 @@ export const sketch: Translation<typeof source> = {
   width: '幅',
   height: '高さ',
   listItem: '項目',
-  promptSubtitle: 'AI アシスタントに貼り付けてください。',
+  promptSubtitle: 'AI に貼り付けて使います。',
   properties: {
     mainAxisAlignment: '主軸の配置',
     crossAxisAlignment: '交差軸の配置',
@@ -104,7 +103,7 @@ export const sketch: Translation<typeof source> = {
     scrolling: '内容が画面より長いため、本文をスクロールできるようにしてください。',
   },
   errors: {
-    duplicateAppBar: 'この画面にはすでに AppBar があります。',
+    duplicateAppBar: 'AppBar はすでにあります。',
     tooManyWidgets:
       'ウィジェットは {{limit}} 個までです。どれかを削除するか、新しいスケッチを作成してください。',
     tooTall: 'スケッチの高さは 2 画面分までです。先にウィジェットを縮小または削除してください。',

@@ -12,7 +12,6 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { CanvasLayout } from '@/components/organisms/canvas/CanvasLayout';
 import { DocumentActionBar } from '@/components/organisms/canvas/DocumentActionBar';
 import { PromptSheet } from '@/components/organisms/canvas/PromptSheet';
-import { useCopyText } from '@/components/organisms/common/useCopyText';
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { DetailScreen } from '@/components/templates/DetailScreen';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -29,10 +28,9 @@ import { useMarkActions } from './useMarkActions';
 type Props = { project: Project; annotation: OpenAnnotation };
 
 export function AnnotationEditor({ project, annotation }: Props) {
-  const { t } = useTranslation(['annotate', 'sketch']);
-  const { annotations, i18n } = useServices();
+  const { t } = useTranslation('annotate');
+  const { annotations, i18n, platform } = useServices();
   const { formatDayAndTime } = useFormatters();
-  const copyText = useCopyText();
   const showError = useErrorToast();
   const marks = useStore(annotation.document.store, ({ value }) => value);
   const actions = useMarkActions(annotation);
@@ -47,7 +45,7 @@ export function AnnotationEditor({ project, annotation }: Props) {
 
   async function createPrompt() {
     const text = createAnnotationPrompt(i18n, project.name, marks);
-    await copyText(text, t('sketch:document.promptCopied'));
+    await platform.systemShell.copyText(text);
     setPrompt(text);
     await shareImage();
   }
@@ -80,7 +78,10 @@ export function AnnotationEditor({ project, annotation }: Props) {
         }
       >
         <NoteList marks={marks} onEdit={actions.editNote} onDelete={actions.deleteMark} />
-        <DocumentActionBar document={annotation.document} onCreatePrompt={createPrompt} />
+        <DocumentActionBar
+          document={annotation.document}
+          onCreatePrompt={() => createPrompt().catch(showError)}
+        />
       </CanvasLayout>
       {prompt !== null && (
         <PromptSheet

@@ -12,7 +12,11 @@ import { createStyles } from '@/theme/createStyles';
 import type { SketchDrag } from './useSketchDrag';
 import { widgetIcons } from './widgetIcons';
 
-type Props = { canvasRef: RefObject<ViewInstance | null>; sketchDrag: SketchDrag; onAdd: (type: WidgetType) => void };
+type Props = {
+  canvasRef: RefObject<ViewInstance | null>;
+  sketchDrag: SketchDrag;
+  onAdd: (type: WidgetType) => void;
+};
 
 export function Palette(props: Props) {
   const { t } = useTranslation('sketch');
@@ -30,6 +34,13 @@ function PaletteTile({ type, canvasRef, sketchDrag, onAdd }: Props & { type: Wid
   const { t } = useTranslation('sketch');
   const styles = useStyles();
   const canvasOrigin = useRef({ x: 0, y: 0 });
+  const hasDragged = useRef(false);
+
+  // The release that ends a drag can also arrive as a press.
+  function handlePress() {
+    if (!hasDragged.current) onAdd(type);
+    hasDragged.current = false;
+  }
 
   function toCanvasPoint({ absoluteX, absoluteY }: { absoluteX: number; absoluteY: number }) {
     const { x, y } = canvasOrigin.current;
@@ -39,11 +50,16 @@ function PaletteTile({ type, canvasRef, sketchDrag, onAdd }: Props & { type: Wid
   const pan = usePanGesture({
     runOnJS: true,
     maxPointers: 1,
-    onBegin: () =>
+    onBegin: () => {
+      hasDragged.current = false;
       canvasRef.current?.measureInWindow((x, y) => {
         canvasOrigin.current = { x, y };
-      }),
-    onActivate: (event) => sketchDrag.startPaletteDrag(type, toCanvasPoint(event)),
+      });
+    },
+    onActivate: (event) => {
+      hasDragged.current = true;
+      sketchDrag.startPaletteDrag(type, toCanvasPoint(event));
+    },
     onUpdate: (event) => sketchDrag.updateDrag(toCanvasPoint(event)),
     onDeactivate: (event) => sketchDrag.endDrag(event.canceled ? null : toCanvasPoint(event)),
   });
@@ -52,11 +68,7 @@ function PaletteTile({ type, canvasRef, sketchDrag, onAdd }: Props & { type: Wid
     <View style={styles.cell}>
       <GestureDetector gesture={pan}>
         <View collapsable={false}>
-          <PressableScale
-            aria-label={t('addWidget', { type })}
-            onPress={() => onAdd(type)}
-            style={styles.tile}
-          >
+          <PressableScale aria-label={t('addWidget', { type })} onPress={handlePress} style={styles.tile}>
             <Icon icon={widgetIcons[type]} size={18} />
             <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {type}

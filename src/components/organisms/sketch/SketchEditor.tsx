@@ -9,7 +9,7 @@ import { Section } from '@/components/molecules/Section';
 import { CanvasLayout } from '@/components/organisms/canvas/CanvasLayout';
 import { DocumentActionBar } from '@/components/organisms/canvas/DocumentActionBar';
 import { PromptSheet } from '@/components/organisms/canvas/PromptSheet';
-import { useCopyText } from '@/components/organisms/common/useCopyText';
+import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { Sheet } from '@/components/overlays/Sheet';
 import { DetailScreen } from '@/components/templates/DetailScreen';
 import { useServices } from '@/hooks/useServices';
@@ -34,8 +34,8 @@ const MIN_WIDTH_FOR_LAYER_PANE = 1100;
 
 export function SketchEditor({ sketchId, sketch }: Props) {
   const { t } = useTranslation('sketch');
-  const { i18n } = useServices();
-  const copyText = useCopyText();
+  const { i18n, platform } = useServices();
+  const showError = useErrorToast();
   const { renameSketch } = useSketchActions();
   const editor = useSketchEditor(sketch);
   const sketchDrag = useSketchDrag(editor);
@@ -49,7 +49,7 @@ export function SketchEditor({ sketchId, sketch }: Props) {
 
   async function createPrompt() {
     const text = createSketchPrompt(i18n, sketch.name, editor.nodes);
-    await copyText(text, t('document.promptCopied'));
+    await platform.systemShell.copyText(text);
     setPrompt(text);
   }
 
@@ -104,7 +104,10 @@ export function SketchEditor({ sketchId, sketch }: Props) {
             {palette}
           </>
         )}
-        <DocumentActionBar document={sketch.document} onCreatePrompt={createPrompt} />
+        <DocumentActionBar
+          document={sketch.document}
+          onCreatePrompt={() => createPrompt().catch(showError)}
+        />
       </CanvasLayout>
       <Sheet isOpen={openSheet === 'layers'} icon={Layers} title={t('layers')} onClose={closeSheet}>
         <LayerList editor={editor} onSelect={selectLayer} />
