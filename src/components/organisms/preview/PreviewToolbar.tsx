@@ -1,7 +1,5 @@
-import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Globe from 'lucide-react-native/icons/globe';
-import PenLine from 'lucide-react-native/icons/pen-line';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import Square from 'lucide-react-native/icons/square';
@@ -12,9 +10,9 @@ import { View } from 'react-native';
 import { Badge } from '@/components/atoms/Badge';
 import { Icon } from '@/components/atoms/Icon';
 import { IconButton } from '@/components/atoms/IconButton';
+import { AnnotateButton } from '@/components/organisms/annotate/AnnotateButton';
 import { useServices } from '@/hooks/useServices';
 import { PressableScale } from '@/motion/PressableScale';
-import { routes } from '@/routes';
 import type { PreviewState } from '@/services/preview/previewState';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
@@ -70,13 +68,7 @@ export function PreviewToolbar({ project, state, inspector, onOpenConsole }: Pro
           isDisabled={isDisabled}
           onPress={inspector.toggle}
         />
-        <IconButton
-          size={size}
-          icon={PenLine}
-          label={t('annotate')}
-          isDisabled={isDisabled}
-          onPress={() => router.navigate(routes.projectPage(project.id, 'annotate'))}
-        />
+        <AnnotateButton project={project} size={size} />
         <IconButton
           size={size}
           icon={Globe}
