@@ -4,13 +4,13 @@ import type { Page } from '@playwright/test';
 
 import { routes } from '@/routes';
 
-import { drawLoop, saveNote, startAnnotation } from './support/annotate';
+import { drawLoop, INCREMENT_BUTTON, saveNote, startAnnotation } from './support/annotate';
 import { findMainLineNumber } from './support/preview';
 import { tapCenter } from './support/sketch';
 import { type AppDriver, expect, test } from './support/test';
 
-const INCREMENT_BUTTON = { x: 0.89, y: 0.89 };
 const MARK_COLOR = [216, 27, 74];
+const APP_BACKGROUND_COLOR = [254, 247, 255];
 
 const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const findSharedFile = (app: AppDriver) => app.system.eventLog.find((event) => event.kind === 'fileShared');
@@ -57,7 +57,7 @@ test('shares a PNG of the app with the circle drawn on it', async ({ app, page, 
   const pngBase64 = await readFile(findSharedFile(app)?.path ?? '', 'base64');
   // The number alone has under 450 pixels of the colour.
   expect(await countPixels(page, pngBase64, MARK_COLOR)).toBeGreaterThan(900);
-  expect(await countPixels(page, pngBase64, [254, 247, 255])).toBeGreaterThan(10_000);
+  expect(await countPixels(page, pngBase64, APP_BACKGROUND_COLOR)).toBeGreaterThan(10_000);
 });
 
 test('still copies the prompt when the image cannot be written', async ({ app, page, i18n }) => {

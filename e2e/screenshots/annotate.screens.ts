@@ -1,7 +1,7 @@
 import { routes } from '@/routes';
 import { createProjectWithFiles } from '@dev/testing/testProjects';
 
-import { drawLoop, saveNote, startAnnotation } from '../support/annotate';
+import { drawLoop, INCREMENT_BUTTON, saveNote, startAnnotation } from '../support/annotate';
 import { getPointIn, startDrag } from '../support/sketch';
 import { expect, test } from '../support/test';
 
@@ -30,7 +30,7 @@ test('annotation', async ({ app, page, i18n, capture }) => {
   await capture('annotate-note');
 
   await saveNote(page, i18n, 'Show the count in a large ring that fills up as it nears the daily goal');
-  await drawLoop(page, { x: 0.89, y: 0.89 }, 30);
+  await drawLoop(page, INCREMENT_BUTTON, 30);
   await saveNote(page, i18n, 'Make this button green');
   await capture('annotate-notes');
 

@@ -1,3 +1,4 @@
+import { getSketchRoute } from '@/components/organisms/sketch/getSketchRoute';
 import { routes } from '@/routes';
 import { createTestNode } from '@/services/sketch/__fixtures__/createTestNode';
 import { createProjectWithFiles } from '@dev/testing/testProjects';
@@ -107,4 +108,19 @@ test('sketch editor', async ({ app, page, i18n, capture }) => {
 
   await getButton(i18n.t('sketch:document.createPrompt')).click();
   await capture('sketch-prompt');
+});
+
+test('failed save', async ({ app, page, i18n, capture }) => {
+  const services = await app.launchServices();
+  const project = await createProjectWithFiles(services, {});
+  const sketchId = await storeSketch(services, project.id, signInNodes);
+  await services.database.run(
+    "CREATE TRIGGER fail_update BEFORE UPDATE ON sketches BEGIN SELECT RAISE(ABORT, 'disk is full'); END",
+  );
+  await app.open(getSketchRoute(project.id, sketchId));
+
+  await page.getByRole('button', { name: i18n.t('sketch:addWidget', { type: 'Button' }) }).click();
+
+  await expect(page.getByText(i18n.t('sketch:document.saveFailed'))).toBeVisible();
+  await capture('sketch-save-failed');
 });

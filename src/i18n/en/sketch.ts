@@ -23,7 +23,7 @@ export const sketch = {
     createPrompt: 'Create prompt',
     promptCopied: 'Prompt copied',
     copyAgain: 'Copy again',
-    saveFailed: 'Your latest changes are not saved',
+    saveFailed: 'Your latest changes are not saved. Free up some storage and try again.',
   },
   canvas: 'Sketch canvas',
   canvasHint: 'Drag a widget here,\nor tap one to add it',

@@ -10,7 +10,7 @@ export const annotate: Translation<typeof source> = {
     message: 'プレビューを実行してペンをタップすると、画面が静止します。変えたい場所を丸で囲みましょう。',
   },
   canvas: 'アプリのスクリーンショット',
-  drawHint: { title: '変えたい場所を丸で囲む', message: '指で囲むかタップして、メモを追加します。' },
+  drawHint: { title: '変えたい場所を丸で囲む', message: 'タップでもメモを追加できます。' },
   pickWidget: 'ウィジェットを名前で選ぶ',
   note: {
     title: 'メモ {{number}}',

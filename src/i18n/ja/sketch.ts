@@ -23,7 +23,7 @@ export const sketch: Translation<typeof source> = {
     createPrompt: 'プロンプト作成',
     promptCopied: 'コピーしました',
     copyAgain: 'もう一度コピー',
-    saveFailed: '最新の変更を保存できていません',
+    saveFailed: '最新の変更を保存できていません。空き容量を増やして、もう一度お試しください。',
   },
   canvas: 'スケッチのキャンバス',
   canvasHint: 'ウィジェットをここにドラッグ\nまたはタップして追加',

@@ -45,15 +45,14 @@ test('adds no undo step for an edit that changes nothing', () => {
   expect(getState().undoStack).toEqual([]);
 });
 
-test('keeps the value and reports the error when the save fails', async () => {
+test('keeps the value and reports the failure when the save fails', async () => {
   const { document, writeValue, getState } = createDocumentFixture();
-  const error = new Error('database or disk is full');
-  writeValue.mockRejectedValue(error);
+  writeValue.mockRejectedValue(new Error('database or disk is full'));
 
   document.applyEdit(() => 'second');
   await document.saveChanges();
 
-  expect(getState()).toMatchObject({ value: 'second', saveFailure: { error } });
+  expect(getState()).toMatchObject({ value: 'second', hasSaveFailed: true });
 });
 
 test('clears the failure when a retry succeeds', async () => {
@@ -64,5 +63,5 @@ test('clears the failure when a retry succeeds', async () => {
   await document.saveChanges();
 
   expect(writeValue.mock.calls).toEqual([['second'], ['second']]);
-  expect(getState().saveFailure).toBeNull();
+  expect(getState().hasSaveFailed).toBe(false);
 });

@@ -10,9 +10,9 @@ interface History<Value> {
   redoStack: Value[];
 }
 
-export interface DocumentState<Value> extends History<Value> {
-  /** The failure of the latest save. The value stays in memory until a later save succeeds. */
-  saveFailure: { error: unknown } | null;
+interface DocumentState<Value> extends History<Value> {
+  /** The value stays in memory until a later save succeeds. */
+  hasSaveFailed: boolean;
 }
 
 /** An immutable value with undo and redo, which is saved after every change. */
@@ -30,7 +30,7 @@ export class AutosavedDocument<Value> {
       value,
       undoStack: [],
       redoStack: [],
-      saveFailure: null,
+      hasSaveFailed: false,
     }));
   }
 
@@ -60,16 +60,16 @@ export class AutosavedDocument<Value> {
     this.setHistory({ value: nextValue, undoStack: [value, ...undoStack], redoStack: newerValues });
   }
 
-  /** Resolves once the current value is stored, or its failure is in `saveFailure`. */
+  /** Resolves once the current value is stored, or `hasSaveFailed` is set. */
   saveChanges(): Promise<void> {
     return this.saveMutex.runExclusive(async () => {
       const { value } = this.store.getState();
       try {
         if (value !== this.savedValue) await this.writeValue(value);
         this.savedValue = value;
-        this.store.setState({ saveFailure: null });
-      } catch (error) {
-        this.store.setState({ saveFailure: { error } });
+        this.store.setState({ hasSaveFailed: false });
+      } catch {
+        this.store.setState({ hasSaveFailed: true });
       }
     });
   }

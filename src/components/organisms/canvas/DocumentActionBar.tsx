@@ -8,7 +8,6 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Notice } from '@/components/molecules/Notice';
-import { useErrorMessage } from '@/hooks/useErrorMessage';
 import type { AutosavedDocument } from '@/services/core/AutosavedDocument';
 import { createStyles } from '@/theme/createStyles';
 
@@ -18,15 +17,13 @@ type Props<Item> = { document: AutosavedDocument<Item[]>; onCreatePrompt: () => 
 export function DocumentActionBar<Item>({ document, onCreatePrompt }: Props<Item>) {
   const { t } = useTranslation(['sketch', 'ui']);
   const styles = useStyles();
-  const getErrorMessage = useErrorMessage();
-  const { value, undoStack, redoStack, saveFailure } = useStore(document.store);
+  const { value, undoStack, redoStack, hasSaveFailed } = useStore(document.store);
   return (
     <>
-      {saveFailure && (
+      {hasSaveFailed && (
         <Notice
           tone="danger"
-          title={t('document.saveFailed')}
-          message={getErrorMessage(saveFailure.error)}
+          message={t('document.saveFailed')}
           action={{ label: t('ui:retry'), onPress: () => document.saveChanges() }}
         />
       )}
