@@ -17,6 +17,7 @@ import type { PreviewState } from '@/services/preview/previewState';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
 
+import { AnnotateButton } from '../annotate/AnnotateButton';
 import { describeStatus } from './describeStatus';
 import type { Inspector } from './useInspector';
 import { usePreviewActions } from './usePreviewActions';
