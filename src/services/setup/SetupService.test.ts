@@ -25,6 +25,15 @@ test('creates the debug key', async () => {
   expect(existsSync(join(platform.toolchain.layout.homeDirectory, '.android/debug.keystore'))).toBe(true);
 });
 
+test('limits the memory of Gradle before the first build', async () => {
+  const { setup, platform } = await createTestApp();
+
+  await setup.runSetup();
+
+  const propertiesPath = join(platform.toolchain.layout.gradleUserHome, 'gradle.properties');
+  expect(await platform.fileSystem.readText(propertiesPath)).toContain('org.gradle.jvmargs=-Xmx');
+});
+
 test('unpacks once when it is started twice', async () => {
   const { setup, platform } = await createTestApp();
   const unpackPayload = jest.spyOn(platform.toolchain, 'unpackPayload');

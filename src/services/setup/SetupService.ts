@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { isPlatformError } from '@/platform/PlatformError';
 import type { UnpackProgress } from '@/platform/toolchain';
 
+import type { BuildService } from '../build/BuildService';
 import { getErrorText } from '../core/AppError';
 import type { CoreServices } from '../core/CoreServices';
 import { assertFreeSpace } from '../core/freeSpace';
@@ -26,6 +27,7 @@ interface SetupState {
 
 interface Dependencies extends CoreServices {
   signing: SigningService;
+  builds: BuildService;
 }
 
 /** Prepares the device on the first run, and again when an update of the app brings new tools. */
@@ -48,7 +50,7 @@ export class SetupService {
     return createDeviceReport(this.dependencies.platform);
   }
 
-  /** Unpacks, checks the tools and creates the debug key. A second call joins the run that is active. */
+  /** Unpacks, checks the tools, creates the debug key and configures Gradle. A second call joins the active run. */
   runSetup(): Promise<void> {
     const { backgroundWork, i18n, events } = this.dependencies;
     this.activeRun ??= backgroundWork
@@ -65,7 +67,7 @@ export class SetupService {
   }
 
   private async runSteps(): Promise<void> {
-    const { platform, signing, settings } = this.dependencies;
+    const { platform, signing, builds, settings } = this.dependencies;
     const { blocker, unpackReason, shortfallBytes, toolBytes } = await this.getDeviceReport();
     if (blocker) throw new SetupError(blocker, `Setup cannot start: ${blocker}`);
     if (shortfallBytes > 0) await assertFreeSpace(platform.fileSystem, toolBytes ?? 0);
@@ -74,6 +76,7 @@ export class SetupService {
     this.store.setState({ status: { phase: 'checkingTools' } });
     await checkTools(this.dependencies);
     await signing.createDebugKeyIfMissing();
+    await builds.configureGradle();
 
     const { installed } = await platform.toolchain.getPayloadStatus();
     await settings.updateSettings({ checkedPayloadId: installed?.payloadId ?? null });

@@ -53,9 +53,10 @@ test('masks the password in the output of a failed signing', async () => {
   // This password also occurs in the tool's own message.
   const key = await app.signing.createKey({ ...KEY_REQUEST, password: 'jarsigner' });
   const onOutput = jest.fn<undefined, [string]>();
-  const missingPath = join(app.system.directory, 'missing.aab');
+  const path = join(app.system.directory, 'damaged.aab');
+  writeFileSync(path, 'not a zip');
 
-  const signing = app.signing.signArtifact(missingPath, 'aab', key.id, { onOutput });
+  const signing = app.signing.signArtifact(path, 'aab', key.id, { onOutput });
 
   await expect(signing).rejects.toMatchObject({ code: 'toolFailed' });
   expect(onOutput).toHaveBeenCalledWith(expect.stringMatching(/^\*{4}: unable to open jar file/));

@@ -1,7 +1,9 @@
 import { dirname } from 'pathe';
 
+import type { FileSystem } from '@/platform/fileSystem';
 import type { ToolName } from '@/platform/toolchain';
 
+import { listZipEntries } from '../build/artifactContents';
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { maskSecrets } from '../process/SecretMasker';
 import {
@@ -27,13 +29,16 @@ export interface SignOptions {
 
 /** Signs and verifies an APK with apksigner, and an app bundle with the JDK's tools. */
 export class ArtifactSigner {
-  constructor(private readonly processes: ProcessRunner) {}
+  constructor(
+    private readonly processes: ProcessRunner,
+    private readonly fileSystem: FileSystem,
+  ) {}
 
   async signArtifact(path: string, format: ArtifactFormat, access: KeyAccess, options: SignOptions) {
     const { tool, args } =
       format === 'apk'
         ? getApkSignCommand(path, access)
-        : getBundleSignCommand(path, access, await this.findSignatureName(path, options.signal));
+        : getBundleSignCommand(path, access, await this.findSignatureName(path));
     const result = await this.processes.runCommand({
       tool,
       args,
@@ -67,15 +72,10 @@ export class ArtifactSigner {
   }
 
   /** The `<name>` of the bundle's META-INF/<name>.SF, which depends on the Android Gradle plugin's version. */
-  private async findSignatureName(path: string, signal?: AbortSignal): Promise<string> {
-    const { stdout } = await this.processes.runCommand({
-      tool: 'jarsigner',
-      args: [...JVM_OUTPUT_ARGS, '-verify', '-verbose', path],
-      workingDirectory: dirname(path),
-      timeoutMs: TIMEOUT_MS,
-      signal,
-    });
-    return / META-INF\/([^/]+)\.SF$/m.exec(stdout)?.[1] ?? DEFAULT_SIGNATURE_NAME;
+  private async findSignatureName(path: string): Promise<string> {
+    const entries = await listZipEntries(this.fileSystem, path, await this.fileSystem.getTotalSize(path));
+    const names = entries.flatMap(({ name }) => /^META-INF\/([^/]+)\.SF$/.exec(name)?.[1] ?? []);
+    return names[0] ?? DEFAULT_SIGNATURE_NAME;
   }
 }
 

@@ -38,7 +38,7 @@ export class SigningService {
     this.keytool = new Keytool(dependencies.processes);
     this.repository = new KeyRepository(dependencies);
     this.debugKeystore = new DebugKeystore(dependencies, this.keytool);
-    this.signer = new ArtifactSigner(dependencies.processes);
+    this.signer = new ArtifactSigner(dependencies.processes, dependencies.platform.fileSystem);
   }
 
   initialize(): Promise<void> {
