@@ -19,9 +19,13 @@ test('terminal', async ({ app, page, i18n, capture }) => {
 
   await enterCommand(page, i18n, 'ls && git status -sb && git push');
   await expect(getTerminalRows(page)).toContainText(i18n.t('terminal:exitCode', { exitCode: 128 }));
+  await capture('terminal-output');
+
+  const showKeysButton = page.getByRole('button', { name: i18n.t('terminal:keys.show') });
+  if (await showKeysButton.isVisible()) await showKeysButton.click();
   await getCommandField(page, i18n).fill('cat pub');
   await page.getByRole('button', { name: i18n.t('terminal:keys.tab'), exact: true }).click();
-  await capture('terminal-output');
+  await capture('terminal-completions');
 
   await enterCommand(page, i18n, 'clear && help && git hash-object --stdin');
   await page.getByRole('button', { name: i18n.t('terminal:input.stop', { name: 'git' }) }).waitFor();

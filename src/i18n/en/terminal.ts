@@ -1,11 +1,11 @@
 import type { TerminalErrorCode } from '@/services/terminal/TerminalError';
 
 export const terminal = {
-  welcome: 'Run flutter, dart, pub, git or ssh here. Type help for all commands.',
+  welcome: 'Type help to list the commands.',
   running: 'Running {{command}} in {{project}}',
   waitingForLock: 'Waiting for a build or another package command to finish…',
   exitCode: 'Exit code {{exitCode}}',
-  syntaxHelp: 'Put text with spaces in quotes, and join commands with &&. Tab completes names.',
+  syntaxHelp: 'Put text with spaces in quotes.\nJoin commands with &&.\nTab completes names.',
   output: 'Terminal output',
   input: {
     command: 'Command',
@@ -18,6 +18,8 @@ export const terminal = {
     stop: 'Stop {{name}}',
   },
   keys: {
+    show: 'Show extra keys',
+    hide: 'Hide extra keys',
     escape: 'Escape',
     tab: 'Tab',
     control: 'Control',

@@ -2,11 +2,12 @@ import type { terminal as source } from '../en/terminal';
 import type { Translation } from '../Translation';
 
 export const terminal: Translation<typeof source> = {
-  welcome: 'flutter、dart、pub、git、ssh を実行できます。help でコマンドの一覧を表示します。',
+  welcome: 'help でコマンドの一覧を表示します。',
   running: '{{project}} で {{command}} を実行中',
   waitingForLock: 'ビルドまたは別のパッケージ操作が終わるのを待っています…',
   exitCode: '終了コード {{exitCode}}',
-  syntaxHelp: '空白を含む文字列は引用符で囲みます。コマンドは && でつなげられます。Tab で名前を補完します。',
+  syntaxHelp:
+    '空白を含む文字列は引用符で囲みます。\nコマンドは && でつなげられます。\nTab で名前を補完します。',
   output: 'ターミナルの出力',
   input: {
     command: 'コマンド',
@@ -19,6 +20,8 @@ export const terminal: Translation<typeof source> = {
     stop: '{{name}} を停止',
   },
   keys: {
+    show: '補助キーを表示',
+    hide: '補助キーを隠す',
     escape: 'Escape',
     tab: 'Tab',
     control: 'Control',

@@ -1,11 +1,12 @@
 import { basename } from 'pathe';
 import { createStore } from 'zustand/vanilla';
 
+import { Emitter } from '@/utils/Emitter';
+
 import { isCancellation, throwIfCancelled } from '../core/cancellation';
 import { describeError } from '../core/describeError';
 import { pathExists } from '../core/files';
 import { classifySshFailure } from '../credentials/classifySshFailure';
-import type { HostKey } from '../credentials/Credential';
 import { UnknownHostError } from '../credentials/CredentialError';
 import type { TerminalSize } from '../process/pty';
 import { maskSecrets } from '../process/SecretMasker';
@@ -49,13 +50,16 @@ interface SessionOptions {
 interface Prompts {
   /** Lets the user trust the project, if it is not trusted yet. */
   requestTrust?: () => Promise<unknown>;
-  confirmHostKey?: (hostKey: HostKey) => Promise<boolean>;
+  /** Runs `action` again if it throws `UnknownHostError` and the user accepts the host's key. */
+  runWithHostTrust?: (action: () => Promise<void>) => Promise<unknown>;
 }
 
 /** One shell-like session: a working directory, its output, and at most one running command line. */
 export class TerminalSession {
   readonly store;
   readonly output = new SessionOutput();
+  /** The user entered a line or a key. */
+  readonly inputEvents = new Emitter<void>();
   readonly sessionNumber: number;
   readonly history: CommandHistory;
   private readonly programs: ProgramRunner;
@@ -87,6 +91,7 @@ export class TerminalSession {
   /** Resolves when the line has finished. Failures are printed. A line is ignored while another runs. */
   async runLine(line: string, prompts: Prompts = {}): Promise<void> {
     if (this.job) return;
+    this.inputEvents.emit();
     const abortController = new AbortController();
     const completion = this.runCommands(line, abortController.signal, prompts)
       .catch((error: unknown) => this.printFailure(error))
@@ -99,6 +104,7 @@ export class TerminalSession {
   writeInput(text: string): void {
     if (this.store.getState().inputMode === 'stdin') this.output.print(text);
     this.input?.writeText(text);
+    this.inputEvents.emit();
   }
 
   sendKey(key: TerminalKey): void {
@@ -164,21 +170,20 @@ export class TerminalSession {
   }
 
   private async runProgram(program: Program, signal: AbortSignal, prompts: Prompts): Promise<number> {
-    const { credentials, i18n } = this.dependencies;
-    if (runsProjectCode(program)) await prompts.requestTrust?.();
-    const startOffset = this.output.scrollback.getEndOffset();
-    let exitCode = await this.runProcess(program, signal);
+    const { requestTrust, runWithHostTrust = (action) => action() } = prompts;
+    const { i18n } = this.dependencies;
+    const { scrollback } = this.output;
+    if (runsProjectCode(program)) await requestTrust?.();
 
-    // git has no terminal here on which ssh could ask about an unknown host.
-    if (exitCode !== 0 && program.tool === 'git') {
-      const failure = classifySshFailure(
-        this.output.scrollback.readSlice(startOffset, MAX_FAILURE_LENGTH).text,
-      );
-      if (failure instanceof UnknownHostError && (await prompts.confirmHostKey?.(failure.hostKey))) {
-        await credentials.knownHosts.trustHost(failure.hostKey);
-        exitCode = await this.runProcess(program, signal);
-      }
-    }
+    let exitCode = 0 as number;
+    await runWithHostTrust(async () => {
+      const startOffset = scrollback.getEndOffset();
+      exitCode = await this.runProcess(program, signal);
+      // Under git, ssh has no terminal on which it could ask about an unknown host.
+      if (exitCode === 0 || program.tool !== 'git') return;
+      const failure = classifySshFailure(scrollback.readSlice(startOffset, MAX_FAILURE_LENGTH).text);
+      if (failure instanceof UnknownHostError) throw failure;
+    });
     if (exitCode !== 0) this.output.printLine(colorize('red', i18n.t('terminal:exitCode', { exitCode })));
     return exitCode;
   }

@@ -1,8 +1,11 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
 import { type ReactNode, type RefObject, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Chip } from '@/components/atoms/Chip';
+import { IconButton } from '@/components/atoms/IconButton';
 import { ChipRow } from '@/components/molecules/ChipRow';
 import type { TerminalSession } from '@/services/terminal/TerminalSession';
 import { createStyles } from '@/theme/createStyles';
@@ -19,18 +22,20 @@ type Props = {
   projectId: string;
   session: TerminalSession;
   fieldRef: RefObject<TerminalFieldRef | null>;
-  /** A short pane has no suggestions, and no key row until the field has had focus. */
+  /** A short pane has no suggestions, and a button that shows its key row. */
   isCompact: boolean;
-  trailing?: ReactNode;
+  /** Shown in a short pane, which has no tab bar to hold it. */
+  menuButton: ReactNode;
 };
 
 /** Everything under the output: suggestions or completions, the text field and the key row. */
-export function TerminalControls({ projectId, session, fieldRef, isCompact, trailing }: Props) {
+export function TerminalControls({ projectId, session, fieldRef, isCompact, menuButton }: Props) {
+  const { t } = useTranslation('terminal');
   const styles = useStyles();
   const input = useTerminalInput(projectId, session);
   const caret = useCaret(input.text);
   const hasRunCommand = useStore(session.store, (state) => state.hasRunCommand);
-  const [hasHadFocus, setHasHadFocus] = useState(false);
+  const [isKeyRowRequested, setIsKeyRowRequested] = useState(false);
   const isEditingLine = input.inputMode !== 'keystrokes';
 
   function handleKeyPress(key: RowKey): void {
@@ -64,10 +69,21 @@ export function TerminalControls({ projectId, session, fieldRef, isCompact, trai
         session={session}
         input={input}
         fieldRef={fieldRef}
-        trailing={trailing}
-        onFocus={() => setHasHadFocus(true)}
+        trailing={
+          isCompact && (
+            <>
+              <IconButton
+                icon={Keyboard}
+                variant={isKeyRowRequested ? 'highlighted' : 'plain'}
+                label={t(isKeyRowRequested ? 'keys.hide' : 'keys.show')}
+                onPress={() => setIsKeyRowRequested(!isKeyRowRequested)}
+              />
+              {menuButton}
+            </>
+          )
+        }
       />
-      {(hasHadFocus || !isCompact) && (
+      {(isKeyRowRequested || !isCompact) && (
         <TerminalKeyRow isControlArmed={input.isControlArmed} onPress={handleKeyPress} />
       )}
     </>

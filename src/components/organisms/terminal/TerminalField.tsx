@@ -1,7 +1,7 @@
 import CornerDownLeft from 'lucide-react-native/icons/corner-down-left';
 import Square from 'lucide-react-native/icons/square';
 import { basename } from 'pathe';
-import type { ComponentRef, ReactNode, RefObject } from 'react';
+import { type ComponentRef, type ReactNode, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, TextInput, type TextInputProps, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -16,9 +16,11 @@ import { useTheme } from '@/theme/useTheme';
 
 import type { TerminalInput } from './useTerminalInput';
 
+const FIELD_HEIGHT = { min: 48, max: 112 };
+
 export type TerminalFieldRef = ComponentRef<typeof TextInput>;
 
-type Props = Pick<TextInputProps, 'selection' | 'onSelectionChange' | 'onFocus' | 'onBlur'> & {
+type Props = Pick<TextInputProps, 'selection' | 'onSelectionChange'> & {
   session: TerminalSession;
   input: TerminalInput;
   fieldRef: RefObject<TerminalFieldRef | null>;
@@ -33,6 +35,8 @@ export function TerminalField({ session, input, fieldRef, trailing, ...fieldProp
   const { workingDirectory, programName } = useStore(session.store);
   const { inputMode, text } = input;
   const isOnPty = inputMode === 'keystrokes';
+  const [contentHeight, setContentHeight] = useState(0);
+  const height = text === '' || isOnPty ? FIELD_HEIGHT.min : Math.min(contentHeight, FIELD_HEIGHT.max);
   const label = t(`input.${inputMode}`, { name: programName ?? '' });
 
   return (
@@ -58,7 +62,7 @@ export function TerminalField({ session, input, fieldRef, trailing, ...fieldProp
             ref={fieldRef}
             aria-label={label}
             value={text}
-            placeholder={inputMode === 'command' ? t('input.commandPlaceholder') : label}
+            placeholder={inputMode === 'stdin' ? label : t('input.commandPlaceholder')}
             placeholderTextColor={colors.textTertiary}
             cursorColor={colors.highlight}
             enterKeyHint="send"
@@ -71,7 +75,8 @@ export function TerminalField({ session, input, fieldRef, trailing, ...fieldProp
               // An empty field reports no edit for Backspace.
               if (isOnPty && key === 'Backspace' && text === '') input.pressKey('backspace');
             }}
-            style={styles.field}
+            onContentSizeChange={({ nativeEvent }) => setContentHeight(nativeEvent.contentSize.height)}
+            style={[styles.field, { height }]}
           />
           {/* Covers what was typed, which may be a password: the remote side decides what to echo. */}
           {isOnPty && (
@@ -130,10 +135,10 @@ const useStyles = createStyles(({ colors, radii, spacing, typography }) => ({
   prompt: { maxWidth: '32%' },
   fieldArea: { flex: 1 },
   field: {
-    minHeight: 48,
-    maxHeight: 96,
+    minHeight: FIELD_HEIGHT.min,
     paddingHorizontal: 0,
-    paddingVertical: 14,
+    paddingVertical: 13,
+    lineHeight: typography.code.lineHeight,
     textAlignVertical: 'center',
     color: colors.text,
     fontFamily: typography.code.fontFamily,

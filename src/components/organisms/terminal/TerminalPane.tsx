@@ -6,21 +6,19 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { StateMessage } from '@/components/molecules/StateMessage';
-import { useCopyText } from '@/components/organisms/common/useCopyText';
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useServices } from '@/hooks/useServices';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
 
-import type { XtermHandle } from './dom/XtermView';
 import { SessionTabs } from './SessionTabs';
 import { TerminalControls } from './TerminalControls';
 import type { TerminalFieldRef } from './TerminalField';
 import { TerminalMenuButton } from './TerminalMenuButton';
-import { TerminalScreen } from './TerminalScreen';
+import { TerminalScreen, type TerminalScreenHandle } from './TerminalScreen';
 
-/** Below this height in dp, the session tabs give their room to the output. */
-const COMPACT_HEIGHT = 320;
+/** Below this height in dp, the session tabs and the key row give their room to the output. */
+const COMPACT_HEIGHT = 250;
 
 type Props = { project: Project; isVisible: boolean };
 
@@ -30,10 +28,9 @@ export function TerminalPane({ project, isVisible }: Props) {
   const styles = useStyles();
   const { terminal } = useServices();
   const showError = useErrorToast();
-  const copyText = useCopyText();
   const projectTerminal = useStore(terminal.store, (terminals) => terminals[project.id]);
   const [isCompact, setIsCompact] = useState(false);
-  const xtermRef = useRef<XtermHandle>(null);
+  const screenRef = useRef<TerminalScreenHandle>(null);
   const fieldRef = useRef<TerminalFieldRef>(null);
   const focusField = useCallback(() => fieldRef.current?.focus(), []);
 
@@ -70,7 +67,7 @@ export function TerminalPane({ project, isVisible }: Props) {
       session={activeSession}
       otherSessions={isCompact ? sessions.filter((session) => session !== activeSession) : []}
       onOpenSession={openSession}
-      onCopyOutput={() => xtermRef.current?.readText()}
+      onCopyOutput={() => screenRef.current?.copyOutput()}
     />
   );
   return (
@@ -89,19 +86,13 @@ export function TerminalPane({ project, isVisible }: Props) {
           trailing={menuButton}
         />
       )}
-      <TerminalScreen
-        session={activeSession}
-        xtermRef={xtermRef}
-        isVisible={isVisible}
-        onText={(text) => copyText(text, t('menu.copied'))}
-        onTap={focusField}
-      />
+      <TerminalScreen session={activeSession} ref={screenRef} isVisible={isVisible} onTap={focusField} />
       <TerminalControls
         projectId={project.id}
         session={activeSession}
         fieldRef={fieldRef}
         isCompact={isCompact}
-        trailing={isCompact && menuButton}
+        menuButton={menuButton}
       />
     </View>
   );

@@ -1,9 +1,20 @@
-import { lazy, memo, type RefObject, Suspense, useCallback, useEffect, useMemo, useState } from 'react';
+import {
+  lazy,
+  memo,
+  type Ref,
+  Suspense,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Spinner } from '@/components/atoms/Spinner';
+import { useCopyText } from '@/components/organisms/common/useCopyText';
 import { useSetting } from '@/hooks/useSetting';
 import type { TerminalSize } from '@/services/process/pty';
 import { ScreenFeed } from '@/services/terminal/ScreenFeed';
@@ -16,17 +27,19 @@ import type { XtermHandle } from './dom/XtermView';
 
 const XtermView = lazy(() => import('./dom/XtermView'));
 
+export interface TerminalScreenHandle {
+  copyOutput: () => void;
+}
+
 type Props = {
+  ref: Ref<TerminalScreenHandle>;
   session: TerminalSession;
-  xtermRef: RefObject<XtermHandle | null>;
   isVisible: boolean;
-  onText: (text: string) => unknown;
   onTap: () => void;
 };
 
 /** Shows a session's output. Memoized, because every render sends all props to the WebView again. */
-export const TerminalScreen = memo(function TerminalScreen(props: Props) {
-  const { session, xtermRef, isVisible, onText, onTap } = props;
+export const TerminalScreen = memo(function TerminalScreen({ ref, session, isVisible, onTap }: Props) {
   const { t } = useTranslation(['terminal', 'ui']);
   const styles = useStyles();
   const { colors } = useTheme();
@@ -34,6 +47,9 @@ export const TerminalScreen = memo(function TerminalScreen(props: Props) {
   const fontSize = useSetting('fontSize');
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isOnPty = useStore(session.store, ({ inputMode }) => inputMode === 'keystrokes');
+  const copyText = useCopyText();
+  const xtermRef = useRef<XtermHandle>(null);
+  // Null until the WebView is ready, and the handle has no methods until then.
   const [feed, setFeed] = useState<ScreenFeed | null>(null);
   const [size, setSize] = useState<TerminalSize | null>(null);
 
@@ -42,14 +58,15 @@ export const TerminalScreen = memo(function TerminalScreen(props: Props) {
   useEffect(() => {
     if (size) session.resize(size);
   }, [session, size]);
+  useEffect(() => {
+    if (feed) return session.inputEvents.subscribe(() => xtermRef.current?.scrollToBottom());
+  }, [feed, session]);
+  useImperativeHandle(ref, () => ({ copyOutput: () => feed && xtermRef.current?.readText() }), [feed]);
 
-  const handleWritten = useCallback(
-    (isApplicationCursorMode: boolean) => {
-      session.setApplicationCursorMode(isApplicationCursorMode);
-      feed?.acknowledgeWrite();
-    },
-    [feed, session],
-  );
+  function handleWritten(isApplicationCursorMode: boolean): void {
+    session.setApplicationCursorMode(isApplicationCursorMode);
+    feed?.acknowledgeWrite();
+  }
 
   return (
     <View role="log" aria-label={t('output')} aria-live="off" style={styles.screen}>
@@ -65,7 +82,7 @@ export const TerminalScreen = memo(function TerminalScreen(props: Props) {
           onWritten={handleWritten}
           onResize={(columnCount, rowCount) => setSize({ columnCount, rowCount })}
           onReply={(text) => isOnPty && !feed?.isReplaying() && session.writeInput(text)}
-          onText={onText}
+          onText={(text) => copyText(text, t('menu.copied'))}
           onTap={onTap}
         />
       </Suspense>

@@ -31,6 +31,8 @@ export class XtermScreen {
     listeners: Listeners,
   ) {
     const { terminal } = this;
+    // Chromium narrows adjacent CJK punctuation, which makes xterm mismeasure it and overflow the row.
+    container.style.setProperty('text-spacing-trim', 'space-all');
     terminal.loadAddon(this.fitAddon);
     terminal.open(container);
     if (terminal.textarea) terminal.textarea.disabled = true;
@@ -51,6 +53,10 @@ export class XtermScreen {
 
   write(text: string, onWritten: (isApplicationCursorMode: boolean) => unknown): void {
     this.terminal.write(text, () => void onWritten(this.terminal.modes.applicationCursorKeysMode));
+  }
+
+  scrollToBottom(): void {
+    this.terminal.scrollToBottom();
   }
 
   readText(): string {

@@ -15,6 +15,7 @@ export interface XtermHandle extends DOMImperativeFactory {
   write: (text: unknown) => void;
   /** Answered by `onText`. */
   readText: () => void;
+  scrollToBottom: () => void;
 }
 
 type Props = {
@@ -47,6 +48,7 @@ export default function XtermView({ ref, ...props }: Props) {
     ref,
     () => ({
       write: (text) => screenRef.current?.write(String(text), onWritten),
+      scrollToBottom: () => screenRef.current?.scrollToBottom(),
       readText: () => void onText(screenRef.current?.readText() ?? ''),
     }),
     [onWritten, onText],
