@@ -10,7 +10,7 @@ import { type PtyHandle, startPtyProcess, type TerminalSize } from '../process/p
 import type { Project } from '../projects/Project';
 import type { ProjectService } from '../projects/ProjectService';
 import { MaskedOutput } from './MaskedOutput';
-import { changesPackages, type Program, runsProjectCode } from './programs';
+import { changesPackages, needsCredentials, type Program, runsProjectCode } from './programs';
 
 const LOCK_NOTICE_DELAY_MS = 500;
 const PTY_FLUSH_DELAY_MS = 50;
@@ -86,25 +86,26 @@ export class ProgramRunner {
       .finally(() => clearTimeout(noticeTimer));
   }
 
-  /** Only git and ssh get the credentials: flutter and dart would hand their environment to project code. */
   private runAuthenticated(request: ProgramRequest): Promise<number> {
-    const { credentials, directories } = this.dependencies;
-    if (request.tool === 'flutter' || request.tool === 'dart') return this.runProcess(request, {});
-    return credentials.withAuthentication(({ environment, sshArgs }) =>
-      request.tool === 'ssh'
-        ? this.runProcess({ ...request, args: [...sshArgs, ...request.args] }, environment)
-        : this.runProcess(request, {
-            ...environment,
-            // There is no terminal for an editor, so git takes the message that it proposes.
-            GIT_EDITOR: 'true',
-            GIT_CEILING_DIRECTORIES: directories.projects,
-          }),
-    );
+    if (!needsCredentials(request)) return this.runProcess(request);
+    return this.dependencies.credentials.withAuthentication(({ environment, sshArgs }) => {
+      const args = request.tool === 'ssh' ? [...sshArgs, ...request.args] : request.args;
+      return this.runProcess({ ...request, args }, environment);
+    });
   }
 
-  private async runProcess(request: ProgramRequest, environment: Record<string, string>): Promise<number> {
-    const { processes } = this.dependencies;
+  private async runProcess(
+    request: ProgramRequest,
+    credentialVariables?: Record<string, string>,
+  ): Promise<number> {
+    const { processes, directories } = this.dependencies;
     const { project, tool, args, workingDirectory, signal, terminalSize } = request;
+    const environment = {
+      ...credentialVariables,
+      // There is no terminal for an editor, so git takes the message that it proposes.
+      GIT_EDITOR: 'true',
+      GIT_CEILING_DIRECTORIES: directories.projects,
+    };
     const secrets = await this.listSecrets(project);
     const output = new MaskedOutput(secrets, request.onOutput, terminalSize && PTY_FLUSH_DELAY_MS);
     const onOutput = output.writeChunk;

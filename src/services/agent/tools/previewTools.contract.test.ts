@@ -121,6 +121,20 @@ test('start_preview reports a compile error with its line', async () => {
   expect((await callTool('start_preview')).text).toMatch(/lib\/main\.dart:\d+:\d+: .*missingName/);
 });
 
+test('cancelling start_preview stops the start', async () => {
+  const { callTool, packages, preview, project } = await createAppFixture();
+  const getPhase = () => preview.store.getState().status.phase;
+  void packages.withPackageLock(project, () => new Promise(() => undefined));
+  const abortController = new AbortController();
+  const start = callTool('start_preview', {}, abortController.signal);
+  await waitUntil(() => getPhase() === 'starting');
+
+  abortController.abort();
+
+  await expect(start).rejects.toThrow();
+  await waitUntil(() => getPhase() === 'stopped');
+});
+
 test('get_runtime_errors returns an exception of the app', async () => {
   const { callTool, editMain } = await createAppFixture();
   await editMain('setState(() => _count++);', "throw Exception('Broken button');");
