@@ -3,7 +3,6 @@ import { useStore } from 'zustand';
 
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useTrustGate } from '@/components/organisms/common/useTrustGate';
-import { useHostTrust } from '@/components/organisms/credentials/useHostTrust';
 import type { Completion } from '@/services/terminal/completeLine';
 import { getControlCharacter, getEditSequence, type TerminalKey } from '@/services/terminal/keySequences';
 import type { TerminalSession } from '@/services/terminal/TerminalSession';
@@ -17,7 +16,6 @@ export function useTerminalInput(projectId: string, session: TerminalSession) {
   const inputMode = useStore(session.store, (state) => state.inputMode);
   const isOnPty = inputMode === 'keystrokes';
   const requestTrust = useTrustGate();
-  const runWithHostTrust = useHostTrust();
   const showError = useErrorToast();
   const [line, setLine] = useState('');
   // Already sent. It stays in the field, unseen, because an input method may still revise it.
@@ -36,7 +34,7 @@ export function useTerminalInput(projectId: string, session: TerminalSession) {
     if (session.isBusy()) return;
     replaceLine('');
     historyNavigation.reset();
-    void session.runLine(commandLine, { requestTrust: () => requestTrust(projectId), runWithHostTrust });
+    void session.runLine(commandLine, { requestTrust: () => requestTrust(projectId) });
   }
 
   function submitText(): void {
