@@ -207,6 +207,8 @@ describe('sessions', () => {
     const { terminal, project } = await createTerminalFixture();
     for (let index = 0; index < 5; index++) terminal.openSession(project);
 
-    expect(() => terminal.openSession(project)).toThrow(expect.objectContaining({ code: 'tooManySessions' }));
+    expect(() => terminal.openSession(project)).toThrow(
+      expect.objectContaining({ code: 'tooManySessions' }) as Error,
+    );
   });
 });

@@ -170,7 +170,7 @@ export class TerminalSession {
   }
 
   private async runProgram(program: Program, signal: AbortSignal, prompts: Prompts): Promise<number> {
-    const { requestTrust, runWithHostTrust = (action) => action() } = prompts;
+    const { requestTrust, runWithHostTrust = (action: () => Promise<void>) => action() } = prompts;
     const { i18n } = this.dependencies;
     const { scrollback } = this.output;
     if (runsProjectCode(program)) await requestTrust?.();

@@ -20,12 +20,12 @@ test.each([
 });
 
 test.each(['echo "open', "echo it's"])('refuses the unclosed quote in %j', (line) => {
-  expect(() => parseCommandLine(line)).toThrow(expect.objectContaining({ code: 'unclosedQuote' }));
+  expect(() => parseCommandLine(line)).toThrow(expect.objectContaining({ code: 'unclosedQuote' }) as Error);
 });
 
 test.each(['|', '||', '>', '>>', '<', ';', '&', '`', '$('])('refuses the operator %s', (operator) => {
   expect(() => parseCommandLine(`echo a ${operator} b`)).toThrow(
-    expect.objectContaining({ code: 'unsupportedOperator', parameters: { operator } }),
+    expect.objectContaining({ code: 'unsupportedOperator', parameters: { operator } }) as Error,
   );
 });
 
