@@ -1,1 +1,113 @@
-export const credentials = {} as const;
+import type { CredentialErrorCode } from '@/services/credentials/CredentialError';
+import type { CredentialIssue } from '@/services/credentials/credentialInputs';
+
+export const credentials = {
+  title: 'Credentials',
+  save: 'Save',
+  types: { https_token: 'Access token', ssh_key: 'SSH key' },
+  list: {
+    title: 'Git credentials',
+    emptyTitle: 'No Git credentials yet',
+    emptyMessage: 'Add a token or an SSH key to push your work and to clone private repositories.',
+    add: { https_token: 'Add token', ssh_key: 'Add SSH key' },
+  },
+  token: {
+    editTitle: 'Edit token',
+    host: 'Host',
+    username: 'User name',
+    token: 'Access token',
+    tokenHint:
+      'Not your account password. Create one in the host’s settings, with access to your repositories.',
+    keepHint: 'Leave empty to keep the saved token.',
+    safety: 'The token is stored encrypted on this device, and is sent only to this host, over HTTPS.',
+    saved: 'Token saved',
+  },
+  sshKey: {
+    editTitle: 'Edit SSH key',
+    method: 'How to add the key',
+    methods: { generate: 'Generate', import: 'Import' },
+    submit: { generate: 'Generate key', import: 'Import key' },
+    name: 'Name',
+    nameExample: 'My phone',
+    host: 'Host (optional)',
+    hostHint: 'Leave empty to use this key with any host.',
+    anyHost: 'Any host',
+    privateKey: 'Private key',
+    privateKeyHint: 'Paste the whole key, or choose its file, such as id_ed25519.',
+    pickFile: 'Choose a file',
+    passphrase: 'Passphrase',
+    passphraseHint: 'This key is locked. Pipit asks only this once.',
+    safety:
+      'Pipit generates an Ed25519 key. Its private half is stored encrypted and never leaves this device.',
+    saved: 'SSH key saved',
+    algorithm: 'Type',
+    added: 'Added',
+    publicKey: 'Public key',
+    publicKeyHint: 'Add this to your account on the host. It is safe to share.',
+    fingerprint: 'Fingerprint',
+    copy: 'Copy public key',
+    copied: 'Public key copied',
+  },
+  hostingPages: { tokenUrl: 'Create a token on {{host}}', sshKeyUrl: 'Add it on {{host}}' },
+  test: {
+    title: 'Test connection',
+    address: 'Address',
+    connect: 'Connect',
+    succeeded: '{{address}} accepted this key',
+    failed: 'Could not log in',
+  },
+  deletion: {
+    title: 'Delete {{name}}?',
+    messages: {
+      https_token: 'It is removed from this device. It stays valid until you revoke it on the host.',
+      ssh_key: 'The private key cannot be recovered. Remove its public key from the host too.',
+    },
+    confirm: 'Delete',
+    done: 'Deleted {{name}}',
+  },
+  hosts: {
+    title: 'Trusted SSH servers',
+    unknownTitle: 'Connect to {{host}}?',
+    unknownMessage:
+      'Pipit has not seen this server before. Continue only if this fingerprint matches the one that the host publishes.',
+    fingerprint: '{{keyType}} fingerprint',
+    trust: 'Trust server',
+    changedTitle: 'The server’s identity changed',
+    forget: 'Forget',
+    forgetLabel: 'Forget {{host}}',
+    forgetTitle: 'Forget {{host}}?',
+    forgetMessage: 'The next time you connect, Pipit shows its fingerprint and asks again.',
+    forgotten: 'Forgot {{host}}',
+  },
+  failure: {
+    tokenMissing: 'A token is needed',
+    tokenRejected: 'The token was refused',
+    sshKeyRejected: 'No SSH key was accepted',
+    retryHint: 'When you are done, go back and try again.',
+  },
+  issues: {
+    required: 'Fill this in.',
+    tooLong: 'That is too long.',
+    singleLine: 'Enter a single line.',
+    hostFormat: 'Enter a host name, such as github.com.',
+    sshAddressFormat: 'Enter user@host or user@host:port.',
+  } satisfies Record<CredentialIssue, string>,
+  errors: {
+    notFound: 'That credential no longer exists.',
+    duplicateToken: 'There is already a token for {{username}} on {{host}}. Edit that one instead.',
+    duplicateKey: 'This key is already saved as {{name}}.',
+    invalidPrivateKey:
+      'That is not a private key in OpenSSH or PEM format. Export a PuTTY key as OpenSSH first.',
+    publicKeyGiven: 'That is the public key. Use the private key, the file without “.pub”.',
+    wrongPassphrase: 'That passphrase does not unlock this key.',
+    keyToolFailed: 'The key tool failed. Details: {{detail}}',
+    tokenMissing: '{{host}} asks you to sign in. The repository is private, or its address is mistyped.',
+    tokenRejected:
+      '{{host}} did not accept the user name and token. The token may have expired or been revoked.',
+    sshKeyRejected: '{{host}} did not accept an SSH key. Add the key’s public half to your account there.',
+    unknownHost: '{{host}} is not a trusted server yet. Its fingerprint is {{fingerprint}}.',
+    hostKeyChanged:
+      '{{host}} presented a different key than before, so Pipit did not connect. Someone could be intercepting the connection. If the host has announced a new key, forget the server under Keys and connect again.',
+    hostUnreachable: 'Could not reach {{host}}. Check the address and your connection, then try again.',
+  } satisfies Record<CredentialErrorCode, string>,
+} as const;

@@ -1,4 +1,113 @@
 import type { credentials as source } from '../en/credentials';
 import type { Translation } from '../Translation';
 
-export const credentials: Translation<typeof source> = {};
+export const credentials: Translation<typeof source> = {
+  title: '認証情報',
+  save: '保存',
+  types: { https_token: 'アクセストークン', ssh_key: 'SSH 鍵' },
+  list: {
+    title: 'Git の認証情報',
+    emptyTitle: '認証情報はまだありません',
+    emptyMessage: 'トークンか SSH 鍵を追加すると、プッシュや非公開リポジトリのクローンができます。',
+    add: { https_token: 'トークンを追加', ssh_key: 'SSH 鍵を追加' },
+  },
+  token: {
+    editTitle: 'トークンを編集',
+    host: 'ホスト',
+    username: 'ユーザー名',
+    token: 'アクセストークン',
+    tokenHint:
+      'アカウントのパスワードではありません。ホストの設定画面で、リポジトリへの権限を付けて作成してください。',
+    keepHint: '空欄のままなら、保存済みのトークンを使い続けます。',
+    safety: 'トークンは暗号化してこの端末に保存され、このホストにだけ HTTPS で送信されます。',
+    saved: 'トークンを保存しました',
+  },
+  sshKey: {
+    editTitle: 'SSH 鍵を編集',
+    method: '鍵の追加方法',
+    methods: { generate: '新しく作る', import: '取り込む' },
+    submit: { generate: '鍵を作成', import: '鍵を取り込む' },
+    name: '名前',
+    nameExample: '自分のスマホ',
+    host: 'ホスト（任意）',
+    hostHint: '空欄にすると、すべてのホストでこの鍵を使います。',
+    anyHost: 'すべてのホスト',
+    privateKey: '秘密鍵',
+    privateKeyHint: '鍵の全文を貼り付けるか、id_ed25519 などのファイルを選んでください。',
+    pickFile: 'ファイルを選ぶ',
+    passphrase: 'パスフレーズ',
+    passphraseHint: 'この鍵は保護されています。入力は今回だけです。',
+    safety: 'Ed25519 の鍵を作成します。秘密鍵は暗号化して保存され、この端末の外には出ません。',
+    saved: 'SSH 鍵を保存しました',
+    algorithm: '種類',
+    added: '追加日',
+    publicKey: '公開鍵',
+    publicKeyHint: 'ホストのアカウントに登録してください。人に見せても問題ありません。',
+    fingerprint: 'フィンガープリント',
+    copy: '公開鍵をコピー',
+    copied: '公開鍵をコピーしました',
+  },
+  hostingPages: { tokenUrl: '{{host}} でトークンを作成', sshKeyUrl: '{{host}} に登録する' },
+  test: {
+    title: '接続テスト',
+    address: '接続先',
+    connect: '接続',
+    succeeded: '{{address}} にこの鍵でログインできました',
+    failed: 'ログインできませんでした',
+  },
+  deletion: {
+    title: '{{name}} を削除しますか？',
+    messages: {
+      https_token: 'この端末から削除します。ホスト側で失効させるまで、トークン自体は有効なままです。',
+      ssh_key: '秘密鍵は元に戻せません。ホストに登録した公開鍵も削除してください。',
+    },
+    confirm: '削除',
+    done: '{{name}} を削除しました',
+  },
+  hosts: {
+    title: '信頼済みの SSH サーバー',
+    unknownTitle: '{{host}} に接続しますか？',
+    unknownMessage:
+      '初めて接続するサーバーです。フィンガープリントがホストの公開しているものと一致する場合だけ続けてください。',
+    fingerprint: '{{keyType}} フィンガープリント',
+    trust: '信頼する',
+    changedTitle: 'サーバーの鍵が変わっています',
+    forget: '解除',
+    forgetLabel: '{{host}} の信頼を解除',
+    forgetTitle: '{{host}} の信頼を解除しますか？',
+    forgetMessage: '次に接続するときに、フィンガープリントをもう一度確認します。',
+    forgotten: '{{host}} の信頼を解除しました',
+  },
+  failure: {
+    tokenMissing: 'トークンが必要です',
+    tokenRejected: 'トークンが拒否されました',
+    sshKeyRejected: 'SSH 鍵で認証できませんでした',
+    retryHint: '設定が済んだら、前の画面に戻ってやり直してください。',
+  },
+  issues: {
+    required: '入力してください。',
+    tooLong: '長すぎます。',
+    singleLine: '1 行で入力してください。',
+    hostFormat: 'github.com のようなホスト名を入力してください。',
+    sshAddressFormat: 'user@host または user@host:port の形式で入力してください。',
+  },
+  errors: {
+    notFound: 'この認証情報はもうありません。',
+    duplicateToken: '{{host}} の {{username}} のトークンはすでにあります。そちらを編集してください。',
+    duplicateKey: 'この鍵は「{{name}}」として保存済みです。',
+    invalidPrivateKey:
+      'OpenSSH 形式または PEM 形式の秘密鍵ではありません。PuTTY の鍵は、先に OpenSSH 形式で書き出してください。',
+    publicKeyGiven: 'これは公開鍵です。「.pub」が付いていない秘密鍵のほうを使ってください。',
+    wrongPassphrase: 'パスフレーズが違います。',
+    keyToolFailed: '鍵の処理に失敗しました。詳細: {{detail}}',
+    tokenMissing: '{{host}} がログインを求めています。リポジトリが非公開か、アドレスが間違っています。',
+    tokenRejected:
+      '{{host}} がユーザー名とトークンを受け付けませんでした。トークンの期限切れや失効の可能性があります。',
+    sshKeyRejected:
+      '{{host}} が SSH 鍵を受け付けませんでした。公開鍵をホストのアカウントに登録してください。',
+    unknownHost: '{{host}} はまだ信頼されていません。フィンガープリントは {{fingerprint}} です。',
+    hostKeyChanged:
+      '{{host}} の鍵が以前と異なるため、接続を中止しました。通信が傍受されているおそれがあります。ホストが鍵の変更を告知している場合は、「鍵」タブでサーバーの信頼を解除してから接続し直してください。',
+    hostUnreachable: '{{host}} に接続できません。アドレスと通信状況を確認して、もう一度お試しください。',
+  },
+};
