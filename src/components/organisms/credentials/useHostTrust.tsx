@@ -8,17 +8,13 @@ import { useServices } from '@/hooks/useServices';
 import type { HostKey } from '@/services/credentials/Credential';
 import { UnknownHostError } from '@/services/credentials/CredentialError';
 
-/**
- * Returns a function that runs an action which connects over SSH. For an unknown host it shows the fingerprint,
- * and runs the action again once the user accepts. It resolves to false when the user declines.
- */
-export function useHostTrust(): (action: () => Promise<unknown>) => Promise<boolean> {
-  const { knownHosts } = useServices().credentials;
+/** Returns a function that shows an unknown host's fingerprint, and resolves to whether the user accepts it. */
+export function useHostKeyConfirmation(): (hostKey: HostKey) => Promise<boolean> {
   const { t } = useTranslation(['credentials', 'ui']);
   const store = useOverlayStore();
 
-  function confirmHostKey({ host, keyType, fingerprint }: HostKey) {
-    return presentOverlay<boolean>(store, (close) => (
+  return ({ host, keyType, fingerprint }) =>
+    presentOverlay<boolean>(store, (close) => (
       <Dialog
         title={t('hosts.unknownTitle', { host })}
         message={t('hosts.unknownMessage')}
@@ -33,7 +29,15 @@ export function useHostTrust(): (action: () => Promise<unknown>) => Promise<bool
         </Field>
       </Dialog>
     ));
-  }
+}
+
+/**
+ * Returns a function that runs an action which connects over SSH. For an unknown host it shows the fingerprint,
+ * and runs the action again once the user accepts. It resolves to false when the user declines.
+ */
+export function useHostTrust(): (action: () => Promise<unknown>) => Promise<boolean> {
+  const { knownHosts } = useServices().credentials;
+  const confirmHostKey = useHostKeyConfirmation();
 
   async function runWithHostTrust(action: () => Promise<unknown>): Promise<boolean> {
     try {
