@@ -94,6 +94,14 @@ CREATE TABLE `open_files` (
 	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `git_repositories` (
+	`project_id` text PRIMARY KEY NOT NULL,
+	`is_clone` integer DEFAULT false NOT NULL,
+	`credential_id` text,
+	`commit_message_draft` text DEFAULT '' NOT NULL,
+	FOREIGN KEY (`project_id`) REFERENCES `projects`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `projects` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
