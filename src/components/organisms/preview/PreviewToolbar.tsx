@@ -17,7 +17,6 @@ import type { PreviewState } from '@/services/preview/previewState';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
 
-import { AnnotateButton } from '../annotate/AnnotateButton';
 import { describeStatus } from './describeStatus';
 import type { Inspector } from './useInspector';
 import { usePreviewActions } from './usePreviewActions';
