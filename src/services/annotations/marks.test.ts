@@ -52,7 +52,9 @@ test('refuses a mark past the limit', () => {
   const circle = { x: 0, y: 0, radius: 32 };
   const marks = Array.from({ length: MAX_MARK_COUNT }, () => createMark(circle));
 
-  expect(() => addMark(marks, circle, widgets)).toThrow(expect.objectContaining({ code: 'tooManyMarks' }));
+  expect(() => addMark(marks, circle, widgets)).toThrow(
+    expect.objectContaining({ code: 'tooManyMarks' }) as Error,
+  );
 });
 
 test('finds the smallest of overlapping circles', () => {

@@ -84,7 +84,7 @@ test.each([
   ['tooManyWidgets', Array.from({ length: 101 }, () => button)],
   ['tooTall', [{ ...button, y: 1248 }]],
 ])('refuses a sketch with %s', (code, nodes) => {
-  expect(() => assertValidSketch(nodes)).toThrow(expect.objectContaining({ code }));
+  expect(() => assertValidSketch(nodes)).toThrow(expect.objectContaining({ code }) as Error);
 });
 
 describe('after any sequence of edits', () => {

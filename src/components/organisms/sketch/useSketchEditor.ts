@@ -3,12 +3,7 @@ import { useStore } from 'zustand';
 
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useServices } from '@/hooks/useServices';
-import {
-  assertValidSketch,
-  type Destination,
-  getDefaultDestination,
-  insertNode,
-} from '@/services/sketch/editSketch';
+import { assertValidSketch, getDefaultDestination, insertNode } from '@/services/sketch/editSketch';
 import { findLayout, layoutSketch } from '@/services/sketch/layoutSketch';
 import { createNode, type SketchNode, type WidgetType } from '@/services/sketch/SketchNode';
 import type { OpenSketch } from '@/services/sketch/SketchService';
@@ -37,7 +32,7 @@ export function useSketchEditor({ document }: OpenSketch) {
     }
   }
 
-  function addWidget(type: WidgetType, destination: Destination = getDefaultDestination(nodes, selectedId)) {
+  function addWidget(type: WidgetType, destination = getDefaultDestination(nodes, selectedId)) {
     const node = createNode(random.createUuid(), type);
     if (applyEdit((currentNodes) => insertNode(currentNodes, node, destination))) selectNode(node.id);
   }
