@@ -22,7 +22,7 @@ export const annotate = {
   markCount_one: '{{count}} note',
   markCount_other: '{{count}} notes',
   shareImage: 'Share image',
-  promptSubtitle: 'Paste it into your AI assistant, with the image.',
+  promptSubtitle: 'Paste it with the image.',
   delete: {
     action: 'Delete',
     label: 'Delete {{name}}',

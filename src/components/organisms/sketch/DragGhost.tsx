@@ -25,7 +25,7 @@ export function DragGhost({ node, frame: { width, height }, position }: Props) {
 const styles = StyleSheet.create({
   ghost: {
     position: 'absolute',
-    opacity: 0.8,
+    opacity: 0.92,
     borderRadius: 8,
     backgroundColor: materialColors.surface,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.28)',

@@ -70,7 +70,7 @@ function PaletteTile({ type, canvasRef, sketchDrag, onAdd }: Props & { type: Wid
         <View collapsable={false}>
           <PressableScale aria-label={t('addWidget', { type })} onPress={handlePress} style={styles.tile}>
             <Icon icon={widgetIcons[type]} size={18} />
-            <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+            <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {type}
             </Text>
           </PressableScale>

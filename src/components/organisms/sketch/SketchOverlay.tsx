@@ -58,5 +58,6 @@ const styles = StyleSheet.create({
   },
   origin: { opacity: 0.75, backgroundColor: materialColors.surface },
   target: { backgroundColor: `${lightColors.highlight}14` },
-  indicator: { borderRadius: 2, backgroundColor: lightColors.highlight },
+  // Above the dragged widget, which would otherwise hide it.
+  indicator: { zIndex: 1, borderRadius: 2, backgroundColor: lightColors.highlight },
 });
