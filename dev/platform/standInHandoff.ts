@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { basename, join, parse } from 'node:path';
+import { basename, join, parse, relative } from 'node:path';
 
 import type { FileSystem } from '@/platform/fileSystem';
 import type { ApkViewer, FileHandoff } from '@/platform/handoff';
@@ -46,7 +46,7 @@ export function createStandInHandoff(
       const path = findUnusedPath(system.exportDirectory, fileName);
       await fileSystem.copy(sourcePath, path);
       system.recordEvent({ kind: 'fileExported', path });
-      return basename(path);
+      return relative(system.directory, path);
     },
     shareFile: async (sourcePath, mimeType) => {
       const path = findUnusedPath(join(system.directory, 'Shared'), basename(sourcePath));

@@ -31,6 +31,7 @@ export const requiredExecutables = [
   ...Object.values(payloadToolPaths),
   aapt2Path,
   `${prefix}/bin/sh`,
+  `${prefix}/bin/setsid`,
   `${prefix}/bin/env`,
   `${jdk}/bin/java`,
   `${androidSdk}/cmdline-tools/latest/bin/apkanalyzer`,

@@ -1,3 +1,6 @@
+/** Relative to the device's shared storage. */
+export const EXPORT_DIRECTORY = 'Download/Pipit';
+
 export interface ApkViewer {
   packageName: string;
   className: string;
@@ -23,7 +26,8 @@ export interface FileHandoff {
   openExportDirectory: () => Promise<void>;
   /**
    * Copies a file to `Download/Pipit`, never over another and never leaving a partial one.
-   * Returns the file name that it got. Rejects with `diskFull`, `permissionDenied` or `cancelled`.
+   * Returns its location, or only its name where Android made the user choose the directory.
+   * Rejects with `diskFull`, `permissionDenied` or `cancelled`.
    */
   exportToDownloads: (sourcePath: string, fileName: string, mimeType: string) => Promise<string>;
   shareFile: (path: string, mimeType: string) => Promise<void>;

@@ -5,7 +5,7 @@ import { shareAsync } from 'expo-sharing';
 
 import type { HandoffModule } from '../../../modules/toolchain/nativeModules';
 import type { FileSystem } from '../fileSystem';
-import type { ApkViewer, FileHandoff } from '../handoff';
+import { type ApkViewer, EXPORT_DIRECTORY, type FileHandoff } from '../handoff';
 import { PlatformError } from '../PlatformError';
 import { fromFileUri, toFileUri } from './fileUri';
 import { mapErrors, toPlatformError } from './mapErrors';
@@ -15,14 +15,13 @@ const apkMimeType = 'application/vnd.android.package-archive';
 const viewAction = 'android.intent.action.VIEW';
 const installPackageAction = 'android.intent.action.INSTALL_PACKAGE';
 const grantReadUriPermissionFlag = 0x1;
-const exportDirectory = 'Download/Pipit';
 
 /** In order of preference. The second opens the Downloads provider, from which the installer may refuse an APK. */
 const filesAppIntents: { action: string; params: IntentLauncherParams }[] = [
   {
     action: viewAction,
     params: {
-      data: `content://com.android.externalstorage.documents/document/${encodeURIComponent(`primary:${exportDirectory}`)}`,
+      data: `content://com.android.externalstorage.documents/document/${encodeURIComponent(`primary:${EXPORT_DIRECTORY}`)}`,
       type: 'vnd.android.document/directory',
     },
   },
@@ -48,7 +47,7 @@ export function createFileHandoff(
     hasSystemFilesApp: async () => (await findFilesAppIntent(handoff)) !== null,
     openExportDirectory: async () => {
       const intent = await findFilesAppIntent(handoff);
-      if (!intent) throw new PlatformError('activityNotFound', `No activity can open ${exportDirectory}`);
+      if (!intent) throw new PlatformError('activityNotFound', `No activity can open ${EXPORT_DIRECTORY}`);
       await startActivity(intent.action, intent.params);
     },
     exportToDownloads: (sourcePath, fileName, mimeType) =>
@@ -94,7 +93,7 @@ async function exportToDownloads(
   mimeType: string,
 ): Promise<string> {
   try {
-    return await handoff.exportToMediaStore(sourcePath, exportDirectory, fileName, mimeType);
+    return `${EXPORT_DIRECTORY}/${await handoff.exportToMediaStore(sourcePath, EXPORT_DIRECTORY, fileName, mimeType)}`;
   } catch (error) {
     // Android 9 has no MediaStore.Downloads, and later versions may refuse an app that targets SDK 28.
     if (toPlatformError(error).code !== 'permissionDenied') throw error;

@@ -2,8 +2,6 @@ import type { Platform } from '@/platform/Platform';
 
 import { CommonError } from '../core/AppError';
 
-export const EXPORT_DIRECTORY = 'Download/Pipit';
-
 export interface ExportRequest {
   path: string;
   fileName: string;
@@ -22,5 +20,5 @@ export async function exportFile(
       shortfallBytes,
     });
   }
-  return `${EXPORT_DIRECTORY}/${await fileHandoff.exportToDownloads(path, fileName, mimeType)}`;
+  return fileHandoff.exportToDownloads(path, fileName, mimeType);
 }

@@ -7,7 +7,7 @@ import { Checkbox } from '@/components/atoms/Checkbox';
 import { Row } from '@/components/molecules/Row';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/overlays/Sheet';
-import { EXPORT_DIRECTORY } from '@/services/handoff/exportFile';
+import { EXPORT_DIRECTORY } from '@/platform/handoff';
 import type { FileManager } from '@/services/handoff/HandoffService';
 
 export type FileManagerChoice = { fileManager: FileManager; isRemembered: boolean };

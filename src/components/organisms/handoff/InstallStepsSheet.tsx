@@ -8,7 +8,7 @@ import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/molecules/Row';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/overlays/Sheet';
-import { EXPORT_DIRECTORY } from '@/services/handoff/exportFile';
+import { EXPORT_DIRECTORY } from '@/platform/handoff';
 import type { FileManager } from '@/services/handoff/HandoffService';
 
 type Props = { fileName: string; fileManager: FileManager; onClose: (isConfirmed: boolean) => void };
