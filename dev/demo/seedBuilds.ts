@@ -8,6 +8,7 @@ import { setPubspecVersion } from '@/services/pubspec/editPubspec';
 
 import type { DeviceSystem } from '../device/DeviceSystem';
 import { createBuildOptions, createTestKey, editProjectFile, runTestBuild } from '../testing/testBuilds';
+import { waitUntil } from '../testing/waitUntil';
 
 /**
  * Runs real builds through the stand-in tools and dates them over the last days. The first project gets
@@ -56,8 +57,14 @@ export async function seedBuilds(
     system.setConditions({ buildFailure: null });
   }
 
+  system.setConditions({ buildDurationMs: 60_000 });
   const cancelledId = await services.builds.enqueueBuild(releasedProject, createBuildOptions());
+  const progress = services.builds.findJob(cancelledId)?.store;
+  await waitUntil(
+    () => progress?.getState().log.tailLines.some((line) => line.startsWith('Running Gradle')) ?? true,
+  );
   await services.builds.cancelBuild(cancelledId);
+  system.setConditions({ buildDurationMs: 0 });
   await backdateBuild(
     services,
     await services.builds.history.getBuild(cancelledId),

@@ -80,11 +80,15 @@ export function appendToAppScript(services: Services, project: Project, script: 
   return editProjectFile(services, project, 'android/app/build.gradle.kts', (text) => text + script);
 }
 
-/** Edits the pubspec only, so the package is not downloaded. */
-export function declareDependency(services: Services, project: Project, entry: string): Promise<void> {
-  return editProjectFile(services, project, 'pubspec.yaml', (text) =>
-    text.replace(/^dependencies:\n/m, `$&  ${entry}\n`),
-  );
+/** Writes past the editor, whose save of pubspec.yaml would download the package. */
+export async function declareDependency(
+  { platform }: Services,
+  project: Project,
+  entry: string,
+): Promise<void> {
+  const path = join(project.appDirectory, 'pubspec.yaml');
+  const text = await platform.fileSystem.readText(path);
+  await platform.fileSystem.writeText(path, text.replace(/^dependencies:\n/m, `$&  ${entry}\n`));
 }
 
 /** Leaves a key whose stored password is wrong. */

@@ -193,12 +193,12 @@ test('every kind of failure', async ({ app, page, i18n, capture }) => {
       isKeyPropertiesMissing: false,
     }),
   );
-  const source = { project, fileSystem: services.platform.fileSystem };
+  const request = { projectId: project.id, dartDefines: [] };
   const records = await Promise.all(
     [...gradleFailures, ...OTHER_FAILURES].map(async (failure) =>
       insertTestBuild(services, project, {
         status: 'failed',
-        failure: await toStoredFailure(new BuildFailedError(failure), [], source),
+        failure: await toStoredFailure(services, request, new BuildFailedError(failure)),
       }),
     ),
   );

@@ -162,7 +162,7 @@ export const build = {
     share: 'Share',
     export: 'Export to Downloads',
     apkHint: 'Opens in your file manager. Tap it there to install.',
-    aabHint: 'An app bundle is for the Play Console. It cannot be installed.',
+    aabHint: 'For the Play Console. A bundle cannot be installed.',
     copyPrompt: 'Copy as a prompt',
     copyPromptHint: 'The error and its code, for an AI assistant',
     promptCopied: 'Prompt copied',

@@ -163,7 +163,7 @@ export const build: Translation<typeof source> = {
     share: '共有',
     export: 'ダウンロードに保存',
     apkHint: 'ファイルアプリでタップするとインストールできます。',
-    aabHint: 'App BundleはPlay Console用で、インストールはできません。',
+    aabHint: 'Play Console用です。インストールはできません。',
     copyPrompt: 'プロンプトとしてコピー',
     copyPromptHint: 'エラーと該当コードをAIアシスタント向けに',
     promptCopied: 'プロンプトをコピーしました',

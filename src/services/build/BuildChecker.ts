@@ -9,7 +9,7 @@ import type { BuildHistory } from './BuildHistory';
 import type { BuildOptions } from './BuildOptions';
 import { findKeyProblem, measureStorage } from './prerequisites';
 import { readProjectPubspec } from './projectPubspec';
-import { findAndroidToolMismatches, findDartMismatch, type ToolMismatch } from './toolMismatches';
+import { findToolMismatches, type ToolMismatch } from './toolMismatches';
 
 const NETWORK_PACKAGE_NAMES = ['http', 'dio'];
 
@@ -87,7 +87,7 @@ export class BuildChecker {
     const isRelease = options.mode === 'release';
     const checks = await Promise.all([
       this.checkPackages(project),
-      this.checkTools(project, result.pubspec, result.text),
+      this.checkTools(project),
       isRelease ? this.checkInternetPermission(project, result.pubspec, options) : [],
       isRelease ? this.checkVersionCode(project, result.pubspec, options) : [],
     ]);
@@ -118,15 +118,9 @@ export class BuildChecker {
       : [{ severity: 'warning', kind: 'packagesMissing', packageNames }];
   }
 
-  private async checkTools(project: Project, pubspec: Pubspec, pubspecText: string): Promise<BuildCheck[]> {
-    const { toolchain, fileSystem } = this.dependencies.platform;
-    const { installed, bundled } = await toolchain.getPayloadStatus();
-    const toolVersions = (installed ?? bundled)?.toolVersions;
-    if (!toolVersions) return [];
-    return [
-      ...findDartMismatch(pubspecText, pubspec.sdkConstraint, toolVersions.dart),
-      ...(await findAndroidToolMismatches(fileSystem, project, toolVersions)),
-    ].map((mismatch) => ({ severity: 'warning', kind: 'toolMismatch', ...mismatch }));
+  private async checkTools(project: Project): Promise<BuildCheck[]> {
+    const mismatches = await findToolMismatches(this.dependencies, project);
+    return mismatches.map((mismatch) => ({ severity: 'warning', kind: 'toolMismatch', ...mismatch }));
   }
 
   /** Flutter's template grants INTERNET to debug and profile builds only. */

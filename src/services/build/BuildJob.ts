@@ -42,7 +42,6 @@ export class BuildJob {
   readonly completion: Promise<void>;
   private readonly controller = new AbortController();
   private readonly log: BuildLogWriter;
-  private readonly secrets: string[];
 
   constructor(
     private readonly dependencies: BuildDependencies,
@@ -51,11 +50,11 @@ export class BuildJob {
     earlierJobs: BuildJob[],
   ) {
     const { platform, backgroundWork, i18n } = dependencies;
-    this.secrets = listDefineSecrets(record.dartDefines);
+
     this.log = new BuildLogWriter({
       fileSystem: platform.fileSystem,
       path: record.logPath,
-      secrets: this.secrets,
+      secrets: listDefineSecrets(record.dartDefines),
       onFlush: (log) => this.store.setState({ log }),
     });
     this.completion = backgroundWork
@@ -80,20 +79,18 @@ export class BuildJob {
   }
 
   private async run(): Promise<Partial<BuildRow>> {
-    const { projects, packages, platform } = this.dependencies;
+    const { projects, packages } = this.dependencies;
     const { signal } = this.controller;
-    let source;
     try {
       throwIfCancelled(signal);
       const project = await projects.getProject(this.record.projectId);
-      source = { project, fileSystem: platform.fileSystem };
       await this.start(project);
       const context = { ...this.dependencies, project, record: this.record, log: this.log, signal };
       const result = await packages.withPackageLock(project, () => runPipeline(context, this.runStage));
       return { ...result, status: 'succeeded' };
     } catch (error) {
       if (signal.aborted) return { status: 'cancelled' };
-      return { status: 'failed', failure: await toStoredFailure(error, this.secrets, source) };
+      return { status: 'failed', failure: await toStoredFailure(this.dependencies, this.record, error) };
     }
   }
 

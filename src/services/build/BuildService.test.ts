@@ -120,6 +120,16 @@ describe('a successful build', () => {
     expect(getBuildCommand(app)).toContain('--no-android-gradle-daemon');
   });
 
+  test('pauses the analyzer during the build below 6 GB of memory', async () => {
+    const { app, project } = await createFixture({ totalMemoryBytes: 3.6 * 2 ** 30 });
+    const resumeAnalysis = jest.fn();
+    jest.spyOn(app.analysis, 'pauseAnalysis').mockResolvedValue(resumeAnalysis);
+
+    await runTestBuild(app, project);
+
+    expect(resumeAnalysis).toHaveBeenCalledTimes(1);
+  });
+
   test('saves unsaved files first', async () => {
     const { app, project } = await createFixture();
     const path = join(project.appDirectory, 'pubspec.yaml');
@@ -154,6 +164,15 @@ describe('the queue', () => {
     );
 
     expect(new Set(buildIds).size).toBe(1);
+  });
+
+  test('queues an equal request again once the first has been running for a while', async () => {
+    const { app, project } = await createFixture(LONG_BUILD);
+    const firstId = await app.builds.enqueueBuild(project, createBuildOptions());
+    await waitUntilCompiling(app, firstId);
+    app.builds.findJob(firstId)?.store.setState({ startedAtMs: Date.now() - 10_000 });
+
+    expect(await app.builds.enqueueBuild(project, createBuildOptions())).not.toBe(firstId);
   });
 
   test('cancels a queued build without touching the running one', async () => {

@@ -21,6 +21,7 @@ import { createKeyProperties } from './keyProperties';
 import { readProjectPubspec, setVersionCode } from './projectPubspec';
 
 const PROMPT_LOG_LINE_COUNT = 40;
+const DOUBLE_TAP_INTERVAL_MS = 2000;
 
 /** What the Build form shows and offers, as the project's files define it now. */
 export interface FormChoices {
@@ -66,14 +67,14 @@ export class BuildService {
     }
   }
 
-  /** Saves unsaved files and queues a build. A request equal to an unfinished one returns that build's id. */
+  /** Saves unsaved files and queues a build. Repeating a request that waits or has just started returns its id. */
   async enqueueBuild(project: Project, options: BuildOptions): Promise<string> {
     assertValidOptions(options);
     await this.dependencies.projects.assertTrusted(project.id);
     return this.enqueueMutex.runExclusive(async () => {
       await this.dependencies.editor.saveAll(project);
       const job =
-        this.findEqualJob(project, options) ?? this.addJob(await this.insertRecord(project, options));
+        this.findDuplicateJob(project, options) ?? this.addJob(await this.insertRecord(project, options));
       return job.record.id;
     });
   }
@@ -144,16 +145,16 @@ export class BuildService {
     return this.store.getState().jobs.find(({ record }) => record.id === buildId);
   }
 
-  private findEqualJob(project: Project, options: BuildOptions): BuildJob | undefined {
+  /** A build that has run for longer has read the sources, which may have changed since. */
+  private findDuplicateJob(project: Project, options: BuildOptions): BuildJob | undefined {
     const optionsJson = JSON.stringify(pickBuildOptions(options));
-    return this.store
-      .getState()
-      .jobs.find(
-        ({ record, store }) =>
-          record.projectId === project.id &&
-          !store.getState().isCancelling &&
-          JSON.stringify(pickBuildOptions(record)) === optionsJson,
-      );
+    return this.store.getState().jobs.find(({ record, store }) => {
+      const { isCancelling, startedAtMs } = store.getState();
+      const isRecent = startedAtMs === null || Date.now() - startedAtMs < DOUBLE_TAP_INTERVAL_MS;
+      const isEqual =
+        record.projectId === project.id && JSON.stringify(pickBuildOptions(record)) === optionsJson;
+      return isEqual && isRecent && !isCancelling;
+    });
   }
 
   private async insertRecord(project: Project, options: BuildOptions): Promise<BuildRecord> {

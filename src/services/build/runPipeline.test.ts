@@ -157,6 +157,14 @@ testWithDart('keeps the code around a compile error, from a CRLF file', async ()
   });
 });
 
+test('points an incompatible Gradle version at the line that sets it', async () => {
+  const { app, project } = await createFixture({ buildFailure: 'incompatibleTool' });
+  const path = 'android/gradle/wrapper/gradle-wrapper.properties';
+  await editProjectFile(app, project, path, (text) => text.replace('9.1.0', '8.3'));
+
+  expect((await runTestBuild(app, project)).failure).toMatchObject({ location: { path, lineNumber: 5 } });
+});
+
 test('masks a secret define in the failure and in its prompt', async () => {
   const { app, project } = await createFixture({ buildFailure: 'compileError' });
   const record = await runTestBuild(app, project, { dartDefines: ['API_TOKEN=Player'] });

@@ -73,7 +73,7 @@ function toBuildFailure(failure: PubFailure): BuildFailure {
       return {
         kind: 'incompatibleTool',
         detail: failure.explanation,
-        location: { path: 'pubspec.yaml', lineNumber: 1 },
+        location: null,
       };
     case 'unknown':
       return { kind: 'unknown', detail: getRelevantLines(failure.output) };

@@ -5,24 +5,56 @@ import { getErrorText } from '../core/AppError';
 import { maskSecrets } from '../process/SecretMasker';
 import type { Project } from '../projects/Project';
 import { readProjectFile } from './androidProject';
-import { BuildFailedError, type BuildFailure, type SourceError, type SourceLocation } from './BuildFailure';
+import { listDefineSecrets } from './buildCommand';
+import type { BuildDependencies } from './BuildDependencies';
+import {
+  BuildFailedError,
+  type BuildFailure,
+  type SourceError,
+  type SourceErrorKind,
+  type SourceLocation,
+} from './BuildFailure';
+import type { BuildRow } from './BuildRecord';
+import { findToolMismatches } from './toolMismatches';
 
 const EXCERPT_CONTEXT_LINE_COUNT = 1;
 const MAX_EXCERPT_LINE_LENGTH = 200;
 
 /** Turns whatever ended a build into the failure on its record: masked, and with the code that it points at. */
 export async function toStoredFailure(
+  dependencies: BuildDependencies,
+  { projectId, dartDefines }: Pick<BuildRow, 'projectId' | 'dartDefines'>,
   error: unknown,
-  secrets: string[],
-  source: { fileSystem: FileSystem; project: Project } | undefined,
 ): Promise<BuildFailure> {
   const failure = classifyError(error);
   if (!('detail' in failure)) return failure;
+  const secrets = listDefineSecrets(dartDefines);
   const detail = maskSecrets(failure.detail, secrets);
-  if (!source || !('location' in failure) || !failure.location) return { ...failure, detail };
+  if (!('location' in failure)) return { ...failure, detail };
 
-  const excerpt = await readExcerpt(source.fileSystem, source.project, failure.location);
-  return { ...failure, detail, excerpt: excerpt && { ...excerpt, code: maskSecrets(excerpt.code, secrets) } };
+  // The failure is worth recording even when the project's files are unreadable.
+  const { location, excerpt } = await findSource(dependencies, projectId, failure).catch(() => failure);
+  return {
+    ...failure,
+    detail,
+    location,
+    excerpt: excerpt && { ...excerpt, code: maskSecrets(excerpt.code, secrets) },
+  };
+}
+
+async function findSource(
+  dependencies: BuildDependencies,
+  projectId: string,
+  { kind, detail, location: reportedLocation }: { kind: SourceErrorKind } & SourceError,
+): Promise<Omit<SourceError, 'detail'>> {
+  const project = await dependencies.projects.getProject(projectId);
+  // Gradle reports the line that applies a plugin, which is not the line that sets the version.
+  const mismatches = kind === 'incompatibleTool' ? await findToolMismatches(dependencies, project) : [];
+  const mismatch =
+    mismatches.find(({ requiredVersion }) => detail.includes(requiredVersion)) ?? mismatches[0];
+  const location = mismatch?.location ?? reportedLocation;
+  if (!location) return { location };
+  return { location, excerpt: await readExcerpt(dependencies.platform.fileSystem, project, location) };
 }
 
 function classifyError(error: unknown): BuildFailure {

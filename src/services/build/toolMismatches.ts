@@ -13,6 +13,7 @@ import {
   readGradleScript,
   readProjectFile,
 } from './androidProject';
+import type { BuildDependencies } from './BuildDependencies';
 import type { SourceLocation } from './BuildFailure';
 import {
   findTermsAfter,
@@ -21,6 +22,7 @@ import {
   listTerms,
   parseGradleScript,
 } from './gradleSyntax';
+import { readProjectPubspec } from './projectPubspec';
 
 export interface ToolMismatch {
   tool: 'dart' | 'gradle' | 'androidGradlePlugin' | 'compileSdk' | 'ndk';
@@ -33,8 +35,25 @@ type Requirement = Pick<ToolMismatch, 'requiredVersion' | 'location'>;
 
 const PLUGIN_COORDINATE_PREFIX = 'com.android.tools.build:gradle:';
 
-/** The Android tool versions that the project names literally and the toolchain does not have. */
-export async function findAndroidToolMismatches(
+/** The tool versions that the project names literally and the toolchain does not have. */
+export async function findToolMismatches(
+  dependencies: BuildDependencies,
+  project: Project,
+): Promise<ToolMismatch[]> {
+  const { toolchain, fileSystem } = dependencies.platform;
+  const [payload, result] = await Promise.all([
+    toolchain.getPayloadStatus(),
+    readProjectPubspec(dependencies, project),
+  ]);
+  const bundled = (payload.installed ?? payload.bundled)?.toolVersions;
+  if (!bundled) return [];
+  return [
+    ...(result.error ? [] : findDartMismatch(result.text, result.pubspec.sdkConstraint, bundled.dart)),
+    ...(await findAndroidToolMismatches(fileSystem, project, bundled)),
+  ];
+}
+
+async function findAndroidToolMismatches(
   fileSystem: FileSystem,
   project: Project,
   bundled: ToolVersions,
@@ -56,7 +75,7 @@ export async function findAndroidToolMismatches(
   ];
 }
 
-export function findDartMismatch(
+function findDartMismatch(
   pubspecText: string,
   sdkConstraint: string | null,
   bundledVersion: string,
