@@ -130,6 +130,15 @@ describe('a successful build', () => {
     expect(resumeAnalysis).toHaveBeenCalledTimes(1);
   });
 
+  test('records the Git state at the start', async () => {
+    const { app, project } = await createFixture();
+
+    const { git } = await runTestBuild(app, project);
+
+    expect(git).toMatchObject({ branchName: 'main', headCommit: null });
+    expect(git?.changeCount).toBeGreaterThan(0);
+  });
+
   test('saves unsaved files first', async () => {
     const { app, project } = await createFixture();
     const path = join(project.appDirectory, 'pubspec.yaml');
