@@ -14,7 +14,7 @@ export const terminal: Translation<typeof source> = {
     commandPlaceholder: 'コマンドを入力',
     stdin: '{{name}} への入力',
     keystrokes: 'SSH セッションへのキー入力',
-    keystrokesHint: '入力はそのまま SSH に送られます',
+    keystrokesHint: '入力を直接送信します',
     run: 'コマンドを実行',
     send: '入力を送信',
     stop: '{{name}} を停止',

@@ -2,9 +2,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Button } from '@/components/atoms/Button';
 import { StateMessage } from '@/components/molecules/StateMessage';
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useServices } from '@/hooks/useServices';
@@ -38,6 +39,10 @@ export function TerminalPane({ project, isVisible }: Props) {
     if (isVisible) terminal.ensureSession(project);
   }, [terminal, project, isVisible]);
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (layout.height > 0) setIsCompact(layout.height < COMPACT_HEIGHT);
+  }
+
   function openSession(): void {
     try {
       terminal.openSession(project);
@@ -49,15 +54,20 @@ export function TerminalPane({ project, isVisible }: Props) {
   if (!projectTerminal) return null;
   const { sessions, activeSession } = projectTerminal;
   if (!activeSession) {
+    const action = { label: t('sessions.open'), icon: Plus, onPress: openSession };
     return (
-      <ScrollView contentContainerStyle={styles.empty}>
-        <StateMessage
-          icon={SquareTerminal}
-          title={t('sessions.emptyTitle')}
-          message={t('sessions.emptyMessage')}
-          action={{ label: t('sessions.open'), icon: Plus, onPress: openSession }}
-        />
-      </ScrollView>
+      <View style={styles.empty} onLayout={handleLayout}>
+        {isCompact ? (
+          <Button {...action} size="medium" variant="secondary" style={styles.emptyButton} />
+        ) : (
+          <StateMessage
+            icon={SquareTerminal}
+            title={t('sessions.emptyTitle')}
+            message={t('sessions.emptyMessage')}
+            action={action}
+          />
+        )}
+      </View>
     );
   }
 
@@ -71,12 +81,7 @@ export function TerminalPane({ project, isVisible }: Props) {
     />
   );
   return (
-    <View
-      style={styles.pane}
-      onLayout={({ nativeEvent: { layout } }) => {
-        if (layout.height > 0) setIsCompact(layout.height < COMPACT_HEIGHT);
-      }}
-    >
+    <View style={styles.pane} onLayout={handleLayout}>
       {!isCompact && (
         <SessionTabs
           sessions={sessions}
@@ -100,5 +105,6 @@ export function TerminalPane({ project, isVisible }: Props) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   pane: { flex: 1, backgroundColor: colors.background },
-  empty: { flexGrow: 1, paddingHorizontal: spacing.screen },
+  empty: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.screen },
+  emptyButton: { alignSelf: 'center' },
 }));

@@ -6,6 +6,9 @@ import { enableTouchScrolling } from './enableTouchScrolling';
 const SCROLLBACK_LINE_COUNT = 5000;
 /** xterm draws no cursor until it has had focus or has switched screens, and this one never has focus. */
 const SWITCH_SCREENS = '\x1b[?1047h\x1b[?1047l';
+/** In screen reader mode xterm lays out every character in a live region, which a flood would stall. */
+const FLOOD_WRITE_LENGTH = 2048;
+const FLOOD_END_DELAY_MS = 1000;
 
 interface Listeners {
   onResize: (columnCount: number, rowCount: number) => void;
@@ -25,6 +28,8 @@ export class XtermScreen {
   private readonly fitAddon = new FitAddon();
   private readonly resizeObserver = new ResizeObserver(() => this.fitToContainer());
   private readonly disableTouchScrolling: () => void;
+  private isScreenReaderEnabled = false;
+  private floodTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly container: HTMLElement,
@@ -45,6 +50,7 @@ export class XtermScreen {
 
   setOptions(options: ITerminalOptions): void {
     this.terminal.options = options;
+    this.isScreenReaderEnabled = options.screenReaderMode === true;
     // xterm.css paints the area below the last row black.
     const viewport = this.container.querySelector<HTMLElement>('.xterm-viewport');
     viewport?.style.setProperty('background-color', 'transparent');
@@ -52,6 +58,7 @@ export class XtermScreen {
   }
 
   write(text: string, onWritten: (isApplicationCursorMode: boolean) => unknown): void {
+    if (text.length > FLOOD_WRITE_LENGTH) this.suspendScreenReaderMode();
     this.terminal.write(text, () => void onWritten(this.terminal.modes.applicationCursorKeysMode));
   }
 
@@ -67,9 +74,20 @@ export class XtermScreen {
   }
 
   dispose(): void {
+    clearTimeout(this.floodTimer);
     this.disableTouchScrolling();
     this.resizeObserver.disconnect();
     this.terminal.dispose();
+  }
+
+  private suspendScreenReaderMode(): void {
+    const { options } = this.terminal;
+    options.screenReaderMode = false;
+    clearTimeout(this.floodTimer);
+    this.floodTimer = setTimeout(
+      () => (options.screenReaderMode = this.isScreenReaderEnabled),
+      FLOOD_END_DELAY_MS,
+    );
   }
 
   /** A hidden pane has no size, and fitting to it would reflow the output to two columns. */
