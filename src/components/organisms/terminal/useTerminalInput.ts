@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useTrustGate } from '@/components/organisms/common/useTrustGate';
+import { useHostTrust } from '@/components/organisms/credentials/useHostTrust';
 import type { Completion } from '@/services/terminal/completeLine';
 import { getControlCharacter, getEditSequence, type TerminalKey } from '@/services/terminal/keySequences';
 import type { TerminalSession } from '@/services/terminal/TerminalSession';
@@ -16,6 +17,7 @@ export function useTerminalInput(projectId: string, session: TerminalSession) {
   const inputMode = useStore(session.store, (state) => state.inputMode);
   const isOnPty = inputMode === 'keystrokes';
   const requestTrust = useTrustGate();
+  const runWithHostTrust = useHostTrust();
   const showError = useErrorToast();
   const [line, setLine] = useState('');
   // Already sent. It stays in the field, unseen, because an input method may still revise it.
@@ -34,7 +36,7 @@ export function useTerminalInput(projectId: string, session: TerminalSession) {
     if (session.isBusy()) return;
     replaceLine('');
     historyNavigation.reset();
-    void session.runLine(commandLine, { requestTrust: () => requestTrust(projectId) });
+    void session.runLine(commandLine, { requestTrust: () => requestTrust(projectId), runWithHostTrust });
   }
 
   function submitText(): void {
