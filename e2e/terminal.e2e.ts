@@ -1,4 +1,5 @@
 import { routes } from '@/routes';
+import { createBareRepository } from '@dev/git/repositories';
 import { startSshServer } from '@dev/git/startSshServer';
 import { createProjectWithFiles } from '@dev/testing/testProjects';
 
@@ -139,6 +140,26 @@ test('types into an SSH session that follows the size of the pane', async ({ app
     await expect(async () => {
       await expect(rows.nth(-2)).toHaveText(new RegExp(`^${await rows.count()} \\d+`), { timeout: 500 });
     }).toPass();
+  } finally {
+    await server.close();
+  }
+});
+
+test('asks about an unknown host before git clones over SSH', async ({ app, page, i18n }) => {
+  const server = await startSshServer();
+  try {
+    const services = await app.launchServices();
+    const project = await createProjectWithFiles(services, FILES);
+    await prepareSshLogin(services, server);
+    await createBareRepository(server.getRepositoryPath('notes.git'), { 'note.md': 'Cloned note' });
+    await app.open(routes.workspace(project.id));
+    await showTerminal(page, i18n);
+
+    await enterCommand(page, i18n, `git clone ${server.getRepositoryUrl('notes.git')} && cat notes/note.md`);
+    await expect(page.getByRole('dialog')).toContainText((await server.getHostKey()).fingerprint);
+    await page.getByRole('button', { name: i18n.t('credentials:hosts.trust') }).click();
+
+    await expect(getTerminalRows(page)).toContainText('Cloned note');
   } finally {
     await server.close();
   }
