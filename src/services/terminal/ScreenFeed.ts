@@ -4,7 +4,7 @@ import { RESET_TERMINAL } from './ansi';
 import type { Scrollback } from './Scrollback';
 
 /** xterm parses a write in one task, which takes a few milliseconds at this length. */
-const MAX_WRITE_LENGTH = 16_384;
+const MAX_WRITE_LENGTH = 8192;
 
 /**
  * Copies a scrollback to the screen one bounded write at a time. The next write waits for `acknowledgeWrite`,
