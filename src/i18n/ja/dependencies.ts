@@ -74,7 +74,7 @@ export const dependencies: Translation<typeof source> = {
     removedUnused_other: '{{count}} 件を削除しました',
   },
   update: {
-    resource: 'パッケージの更新情報',
+    resource: '更新情報',
     compatible: '互換性のある更新',
     optIn: '任意のアップグレード',
     optInHint: '現在のコードが想定している範囲を超えるため、コードの修正が必要になることがあります。',
@@ -121,7 +121,7 @@ export const dependencies: Translation<typeof source> = {
     succeeded: {
       add: '{{name}} を追加しました',
       remove: '{{name}} を削除しました',
-      update: 'パッケージを更新しました',
+      update: '更新しました',
       rollBack: '元に戻しました',
       generate: 'コードを生成しました',
     },
@@ -137,7 +137,7 @@ export const dependencies: Translation<typeof source> = {
     showLog: 'ログを表示',
     emptyLog: 'まだ出力はありません。',
     resolving: 'パッケージを取得中',
-    resolveFailed: 'パッケージを解決できていません',
+    resolveFailed: 'パッケージが未解決です',
   },
   errors: {
     alreadyAdded: '{{name}} はすでに追加されています。',

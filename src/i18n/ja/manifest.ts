@@ -42,7 +42,7 @@ export const manifest: Translation<typeof source> = {
     title: 'アセット',
     empty: 'アプリに同梱する画像などのファイルです。',
     addLabel: 'アセットを追加',
-    wholeFolder: 'このフォルダのすべてのファイル',
+    wholeFolder: 'フォルダ内の全ファイル',
   },
   fonts: {
     title: 'フォント',

@@ -1,5 +1,4 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
@@ -9,15 +8,25 @@ import type { Dependency } from '@/services/pubspec/pubspec';
 
 import { PackageTitle } from './PackageTitle';
 
-type Props = Pick<ComponentProps<typeof Row>, 'accessory' | 'onPress'> & {
+type Props = {
   dependency: Dependency;
   lockedVersion?: string | null;
   isRemoveDisabled?: boolean;
+  /** Marks the row in a list that mixes both sections. */
+  isDev?: boolean;
+  onPress?: () => void;
   onRemove: () => unknown;
 };
 
 /** One entry of pubspec.yaml's dependencies. No Flutter app works without `flutter`, so that one stays. */
-export function DependencyRow({ dependency, lockedVersion, isRemoveDisabled, onRemove, ...row }: Props) {
+export function DependencyRow({
+  dependency,
+  lockedVersion,
+  isRemoveDisabled,
+  isDev,
+  onPress,
+  onRemove,
+}: Props) {
   const { t } = useTranslation('dependencies');
   const { name, source } = dependency;
 
@@ -36,10 +45,10 @@ export function DependencyRow({ dependency, lockedVersion, isRemoveDisabled, onR
 
   return (
     <Row
-      {...row}
+      onPress={onPress}
       leading={<ProjectAvatar name={name} size={38} />}
       title={<PackageTitle name={name} version={source === 'hosted' ? lockedVersion : null} />}
-      subtitle={describeSource()}
+      subtitle={isDev ? `${t('roles.dev')} · ${describeSource()}` : describeSource()}
       numberOfLines={2}
       trailing={
         name !== 'flutter' && (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
@@ -50,7 +49,7 @@ export function ProjectDependencyList({ project, actions }: Props) {
                 key={`${section}/${dependency.name}`}
                 dependency={dependency}
                 lockedVersion={lockedVersion}
-                accessory={section === 'dev_dependencies' && <Badge label={t('roles.dev')} />}
+                isDev={section === 'dev_dependencies'}
                 isRemoveDisabled={isBusy}
                 onRemove={() => actions.removePackage(dependency.name, section)}
               />
