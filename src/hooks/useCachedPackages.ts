@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useThrottledCallback } from 'use-debounce';
 
 import type { CachedPackage, PackageMeasurements } from '@/services/dependencies/PubCache';
@@ -39,5 +39,5 @@ export function usePackageMeasurements(
     return () => controller.abort();
   }, [cache, cachedPackages, onProgress, onError]);
 
-  return measurements;
+  return useDeferredValue(measurements);
 }

@@ -1,5 +1,5 @@
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -25,6 +25,8 @@ export default function DependenciesScreen() {
   const canGenerateCode = useProjectPackages(project).data?.canGenerateCode;
   const isBusy = useIsPackageOperationActive(project.id);
   const [tab, setTab] = useState<(typeof TABS)[number]>('search');
+  // The control responds at once, and the tab's rows follow in an interruptible render.
+  const visibleTab = useDeferredValue(tab);
   const [query, setQuery] = useState('');
 
   // An app kill may have cut the last resolve short.
@@ -50,11 +52,11 @@ export default function DependenciesScreen() {
         onChange={setTab}
       />
       <OperationStatus project={project} />
-      {tab === 'search' && (
+      {visibleTab === 'search' && (
         <SearchTab project={project} actions={actions} query={query} onChangeQuery={setQuery} />
       )}
-      {tab === 'installed' && <InstalledTab project={project} actions={actions} />}
-      {tab === 'update' && <UpdateTab project={project} actions={actions} />}
+      {visibleTab === 'installed' && <InstalledTab project={project} actions={actions} />}
+      {visibleTab === 'update' && <UpdateTab project={project} actions={actions} />}
     </DetailScreen>
   );
 }

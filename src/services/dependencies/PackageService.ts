@@ -16,8 +16,6 @@ import { createPubError } from './pubFailure';
 import { type PubOptions, PubRunner } from './PubRunner';
 import { RegistryClient } from './RegistryClient';
 
-export type { PubFailure } from './pubFailure';
-
 interface Dependencies extends CoreServices {
   projects: ProjectService;
   editor: EditorService;
