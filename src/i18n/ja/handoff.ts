@@ -13,9 +13,9 @@ export const handoff: Translation<typeof source> = {
   },
   steps: {
     title: 'インストールの手順',
-    subtitle: 'インストールはファイルマネージャーで行います。',
-    systemFiles: { title: '1. {{directory}} の APK をタップ', detail: '{{fileName}}' },
-    viewer: { title: '1. {{appName}} でインストールを選択', detail: '{{fileName}} が開きます' },
+    subtitle: '続きはファイルマネージャーで。',
+    systemFiles: { title: '1. APK をタップ', detail: '{{directory}}/{{fileName}}' },
+    viewer: { title: '1. インストールを選択', detail: '{{appName}} で {{fileName}} が開きます' },
     allow: {
       title: '2. 確認が出たら提供元を許可',
       detail: '「設定」で「{{appName}}」からのインストールを許可します。初回だけ必要です。',

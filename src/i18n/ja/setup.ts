@@ -5,7 +5,7 @@ export const setup: Translation<typeof source> = {
   notificationTitle: 'Pipit をセットアップしています',
   welcome: {
     title: 'Flutter アプリを、\nこの端末で。',
-    message: 'パソコンもクラウドも要りません。最初にツールを展開すれば、オフラインでビルドできます。',
+    message: 'パソコンもクラウドも不要。ツールを一度展開すれば、オフラインで使えます。',
   },
   update: {
     title: 'ツールの更新が\nあります。',
@@ -14,7 +14,7 @@ export const setup: Translation<typeof source> = {
   checks: {
     processor: 'プロセッサ',
     arm64: '64 ビット Arm',
-    notArm64: '{{abi}} · 64 ビット Arm が必要です',
+    notArm64: '{{abi}} · 64 ビット Arm が必要',
     memory: 'メモリ',
     memoryAmple: '{{memoryGb}} GB',
     memoryModest: '{{memoryGb}} GB · 推奨は 8 GB',

@@ -38,7 +38,7 @@ export const signing: Translation<typeof source> = {
     aliasCharacters: '半角英数字で始め、英数字と . - _ だけを使ってください。',
     aliasTaken: '同じエイリアスの鍵がすでにあります。',
     tooLong: '64 文字以内にしてください。',
-    passwordNotAscii: '半角の英数字・記号・スペースだけを使ってください。',
+    passwordNotAscii: '半角の英数字・記号・スペースのみ使えます。',
     passwordTooShort: '6 文字以上にしてください。',
     passwordTooLong: '128 文字以内にしてください。',
     passwordMismatch: 'パスワードが一致しません。',
@@ -48,7 +48,7 @@ export const signing: Translation<typeof source> = {
   import: {
     title: 'キーストアをインポート',
     file: 'キーストアファイル',
-    fileHint: 'PKCS12 または JKS 形式（.jks、.keystore、.p12 など）。',
+    fileHint: 'PKCS12・JKS 形式（.jks、.keystore、.p12）',
     chooseFile: 'ファイルを選択',
     chooseAnother: 'タップして選び直す',
     storePassword: 'キーストアのパスワード',
@@ -106,7 +106,7 @@ export const signing: Translation<typeof source> = {
   },
   export: {
     action: 'エクスポート',
-    hint: 'ダウンロードに保存します。端末の外にも保管を。',
+    hint: '保存先は「ダウンロード」です。',
     lastExported: '前回のエクスポート: {{date}}',
   },
   delete: {

@@ -32,7 +32,7 @@ test('parseKeystoreListing describes each private key by the first certificate o
       certCN: 'First',
       sha256: '40:A7',
       sha1: '28:05',
-      algorithm: '2048-bit RSA',
+      algorithm: 'RSA 2048',
       validFrom: new Date('2027-01-11T04:36:48Z'),
       validUntil: new Date('2052-01-11T04:36:48Z'),
     },

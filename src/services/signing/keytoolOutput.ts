@@ -24,7 +24,10 @@ export function parseKeystoreListing(output: string): KeystoreEntry[] {
       certCN: parseCommonName(readField(block, /^Owner: (.*)$/m)),
       sha256: readSha256(block),
       sha1: readField(block, /^\s+SHA1: (\S+)$/m),
-      algorithm: readField(block, /^Subject Public Key Algorithm: (\S+ \S+)/m),
+      algorithm: readField(block, /^Subject Public Key Algorithm: (\S+ \S+)/m).replace(
+        /(\d+)-bit (\S+)/,
+        '$2 $1',
+      ),
       validFrom: parseUtcDate(readField(block, /^Valid from: (.+) until:/m)),
       validUntil: parseUtcDate(readField(block, /^Valid from: .+ until: (.+)$/m)),
     }));
