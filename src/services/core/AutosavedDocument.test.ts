@@ -2,7 +2,7 @@ import { AutosavedDocument } from './AutosavedDocument';
 
 function createDocumentFixture() {
   const writeValue = jest.fn((_value: string) => Promise.resolve());
-  const document = new AutosavedDocument('first', writeValue);
+  const document = new AutosavedDocument<string>('first', writeValue);
   return { document, writeValue, getState: () => document.store.getState() };
 }
 
