@@ -91,11 +91,6 @@ export function useRemotes(project: Project) {
   return useQuery({ queryKey: ['git', project.id, 'remotes'], queryFn: () => remotes.listRemotes(project) });
 }
 
-export function useGitIdentity() {
-  const { changes } = useServices().git;
-  return useQuery({ queryKey: ['git', 'identity'], queryFn: () => changes.getIdentity() });
-}
-
 /** `transferKey` is a project's id or `CLONE_TRANSFER_KEY`. */
 export function useTransfer(transferKey: string) {
   return useStore(useServices().git.transfers.store, (transfers) => transfers[transferKey]);

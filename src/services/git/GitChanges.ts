@@ -99,7 +99,6 @@ export class GitChanges {
     const { name, email } = identitySchema.parse(identity);
     getOutput(await this.runGlobalCommand(gitArgs.setIdentityField('name', name)));
     getOutput(await this.runGlobalCommand(gitArgs.setIdentityField('email', email)));
-    this.runner.dependencies.events.emit('dataChanged', { scope: 'git' });
   }
 
   private async readStatus(project: Project): Promise<GitStatus | null> {

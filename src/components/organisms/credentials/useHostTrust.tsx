@@ -9,7 +9,7 @@ import type { HostKey } from '@/services/credentials/Credential';
 import { UnknownHostError } from '@/services/credentials/CredentialError';
 
 /** Returns a function that shows an unknown host's fingerprint, and resolves to whether the user accepts it. */
-export function useHostKeyConfirmation(): (hostKey: HostKey) => Promise<boolean> {
+function useHostKeyConfirmation(): (hostKey: HostKey) => Promise<boolean> {
   const { t } = useTranslation(['credentials', 'ui']);
   const store = useOverlayStore();
 

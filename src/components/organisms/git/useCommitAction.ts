@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import { useServices } from '@/hooks/useServices';
@@ -14,6 +15,7 @@ export function useCommitAction(project: Project): (message: string) => Promise<
   const { t } = useTranslation('git');
   const dialogs = useDialogs();
   const toast = useToast();
+  const showError = useErrorToast();
   const runAction = useGitAction(project);
 
   /** Resolves to whether the commit may go ahead. */
@@ -28,15 +30,14 @@ export function useCommitAction(project: Project): (message: string) => Promise<
         { value: 'commit', label: t('commit.signingCommit') },
       ],
     });
-    if (choice === 'unstage') await changes.unstageFiles(project, signingFiles);
+    if (choice === 'unstage') await runAction(() => changes.unstageFiles(project, signingFiles));
     return choice === 'commit';
   }
 
   return async (message) => {
-    // Apart from the commit, so that a retry after asking for the author does not warn again.
-    let isApproved = false as boolean;
-    await runAction(async () => (isApproved = await reviewSigningFiles()));
-    const isCommitted = isApproved && (await runAction(() => changes.commitChanges(project, message)));
+    const isApproved = await reviewSigningFiles().catch(showError);
+    const isCommitted =
+      isApproved === true && (await runAction(() => changes.commitChanges(project, message)));
     if (isCommitted) toast.success(t('commit.done'));
     return isCommitted;
   };

@@ -7,7 +7,7 @@ import { type Identity, identitySchema } from '@/services/git/gitInputs';
 import type { Explanation } from './InfoButton';
 import { useFormDialog } from './useFormDialog';
 
-export function getIdentityExplanation({ name, email }: Identity): Explanation {
+function getIdentityExplanation({ name, email }: Identity): Explanation {
   return {
     term: 'identity',
     commands: [gitArgs.setIdentityField('name', name), gitArgs.setIdentityField('email', email)],
