@@ -73,6 +73,8 @@ export const preview = {
     failed: 'The app did not take the change. Restart it to continue.',
     pubspecTitle: 'pubspec.yaml changed',
     pubspec: 'Restart to use the new packages and assets.',
+    flavorTitle: 'The flavor does not apply here',
+    flavor: 'To use {{flavor}} with the debug engine, make it the default-flavor in pubspec.yaml.',
     pluginsTitle: 'Some plugins do not run here',
     plugins: 'The debug engine has no Android code for {{names}}.',
   },

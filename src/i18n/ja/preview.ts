@@ -76,6 +76,8 @@ export const preview: Translation<typeof source> = {
     failed: '変更を反映できませんでした。再起動してください。',
     pubspecTitle: 'pubspec.yaml が変更されました',
     pubspec: '新しいパッケージやアセットを使うには再起動してください。',
+    flavorTitle: 'フレーバーは適用されていません',
+    flavor: 'デバッグエンジンで {{flavor}} を使うには、pubspec.yaml の default-flavor に指定してください。',
     pluginsTitle: '動作しないプラグインがあります',
     plugins: 'デバッグエンジンには {{names}} の Android コードが含まれていません。',
   },

@@ -1,6 +1,7 @@
 import { join } from 'pathe';
 
 import { createTestProject } from '@dev/testing/testProjects';
+import { createBuildOptions } from '@dev/testing/testBuilds';
 import { waitUntil } from '@dev/testing/waitUntil';
 
 import { CAPTION, createPreviewFixture, INCREMENT_STATEMENT } from './__fixtures__/createPreviewFixture';
@@ -85,6 +86,24 @@ describe('starting', () => {
     await start('web');
 
     expect(system.commandLog.at(-1)?.join(' ')).toContain('--web-hostname 127.0.0.1');
+  });
+
+  test("passes the Build form's flavor to the Web preview", async () => {
+    const { start, builds, project, system } = await createPreviewFixture();
+    await builds.options.saveOptions(project, createBuildOptions({ flavor: 'staging' }));
+
+    await start('web');
+
+    expect(system.commandLog.at(-1)?.join(' ')).toContain('--flavor staging');
+  });
+
+  test('names a flavor that the engine cannot apply', async () => {
+    const { start, builds, project, getState } = await createPreviewFixture();
+    await builds.options.saveOptions(project, createBuildOptions({ flavor: 'staging' }));
+
+    await start();
+
+    expect(getState().unappliedFlavor).toBe('staging');
   });
 
   test('names the plugins that the engine does not host', async () => {

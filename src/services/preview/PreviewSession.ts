@@ -111,8 +111,9 @@ export class PreviewSession {
     await resolvePackages(packages, project, signal);
 
     this.pubspecText = await platform.fileSystem.readText(this.getPubspecPath());
-    this.dartPackage = { name: parsePubspec(this.pubspecText).name, directory: project.appDirectory };
-    const { entryFile, dartDefines } = await builds.getRunOptions(project);
+    const { name, defaultFlavor } = parsePubspec(this.pubspecText);
+    this.dartPackage = { name, directory: project.appDirectory };
+    const { flavor, entryFile, dartDefines } = await builds.getRunOptions(project);
     await writeEntrypoint(platform, this.dartPackage, entryFile);
 
     const unsubscribe = client.events.subscribe(({ event, params: { message } }) => {
@@ -129,9 +130,10 @@ export class PreviewSession {
       onStep,
     };
     if (target === 'web') {
-      this.setState({ webUrl: await launchWeb(context) });
+      this.setState({ webUrl: await launchWeb(context, flavor) });
     } else {
-      this.setState({ unhostedPlugins: await packages.listNativePlugins(project) });
+      const unappliedFlavor = flavor === defaultFlavor ? null : flavor;
+      this.setState({ unhostedPlugins: await packages.listNativePlugins(project), unappliedFlavor });
       const onCrash = (reason: string) => void this.stop({ phase: 'crashed', reason });
       await launchEngine(context, { engineLibraryPath: components.getEngineLibraryPath(), onCrash });
     }

@@ -79,7 +79,7 @@ export async function launchEngine(
 }
 
 /** Resolves to the URL of the page, which no browser has opened yet. */
-export async function launchWeb(context: LaunchContext): Promise<string> {
+export async function launchWeb(context: LaunchContext, flavor: string | null): Promise<string> {
   const { platform, appDirectory, client, onStep } = context;
   if (!(await pathExists(platform.fileSystem, join(appDirectory, 'web/index.html')))) {
     throw new PreviewError('webNotConfigured', `${appDirectory} has no web/index.html`);
@@ -95,6 +95,7 @@ export async function launchWeb(context: LaunchContext): Promise<string> {
   await startMachineApp(context, [
     ...['run', '--no-pub', '-d', 'web-server', '--no-web-resources-cdn'],
     ...['--web-hostname', '127.0.0.1', '--web-port', '0'],
+    ...(flavor === null ? [] : ['--flavor', flavor]),
   ]);
   return `${serverUrl}/${WEB_PAGE_PATH}`;
 }

@@ -38,6 +38,8 @@ export interface PreviewState {
   hasPubspecChanged: boolean;
   /** Plugins with Android code, which the engine does not host. */
   unhostedPlugins: string[];
+  /** `flutter build bundle` and `attach` take no `--flavor`, so the engine runs only pubspec's `default-flavor`. */
+  unappliedFlavor: string | null;
 }
 
 export const STOPPED_STATE: Omit<PreviewState, 'projectId' | 'target'> = {
@@ -47,6 +49,7 @@ export const STOPPED_STATE: Omit<PreviewState, 'projectId' | 'target'> = {
   lastReload: null,
   hasPubspecChanged: false,
   unhostedPlugins: [],
+  unappliedFlavor: null,
 };
 
 export function isAppRunning({ phase }: PreviewStatus): boolean {

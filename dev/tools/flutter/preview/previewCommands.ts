@@ -81,6 +81,7 @@ export async function runRunCommand(args: string[]): Promise<number> {
     'web-resources-cdn': flag,
     'web-hostname': { type: 'string' },
     'web-port': { type: 'string' },
+    flavor: { type: 'string' },
   });
   if (values['device-id'] !== 'web-server' || !values.machine)
     throw new ToolExit('No supported devices connected.');

@@ -22,7 +22,7 @@ function findRestartReason({ lastReload, hasPubspecChanged }: PreviewState) {
 export function PreviewNotices({ project, state }: Props) {
   const { t } = useTranslation('preview');
   const { run, restart, openLocation } = usePreviewActions(project);
-  const [arePluginsDismissed, setArePluginsDismissed] = useState(false);
+  const [isEngineLimitDismissed, setIsEngineLimitDismissed] = useState(false);
 
   // A new package's import does not compile until the restart, so this comes before compile errors.
   const restartReason = findRestartReason(state);
@@ -52,18 +52,23 @@ export function PreviewNotices({ project, state }: Props) {
     );
   }
 
-  if (state.unhostedPlugins.length === 0 || arePluginsDismissed) return null;
+  const { unhostedPlugins, unappliedFlavor } = state;
+  const engineLimits = [
+    ...(unhostedPlugins.length > 0 ? [t('notices.plugins', { names: unhostedPlugins.join(', ') })] : []),
+    ...(unappliedFlavor === null ? [] : [t('notices.flavor', { flavor: unappliedFlavor })]),
+  ];
+  if (engineLimits.length === 0 || isEngineLimitDismissed) return null;
   const openBuild = () => router.navigate(routes.projectPage(project.id, 'build'));
   return (
     <NoticeStrip
       tone="warning"
-      title={t('notices.pluginsTitle')}
-      message={t('notices.plugins', { names: state.unhostedPlugins.join(', ') })}
+      title={t(unhostedPlugins.length > 0 ? 'notices.pluginsTitle' : 'notices.flavorTitle')}
+      message={engineLimits.join(' ')}
       actions={[
         { label: t('useWeb'), onPress: () => run('web') },
         { label: t('buildDebug'), onPress: openBuild },
       ]}
-      onDismiss={() => setArePluginsDismissed(true)}
+      onDismiss={() => setIsEngineLimitDismissed(true)}
     />
   );
 }
