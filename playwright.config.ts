@@ -32,6 +32,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.e2e.ts' },
+    { name: 'real-flutter', testDir: 'e2e', testMatch: '*.realFlutter.ts' },
     { name: 'accessibility', ...screens },
     { name: 'screenshots-412-light-en', ...screens },
     {

@@ -18,7 +18,9 @@ import { type AppDriver, expect, test } from './support/test';
 
 const COMPILE_TIMEOUT_MS = 240_000;
 
-test.skip(!process.env.PIPIT_FLUTTER_ROOT, 'PIPIT_FLUTTER_ROOT does not name a Flutter SDK');
+test.beforeAll(() =>
+  expect(process.env.PIPIT_FLUTTER_ROOT, 'PIPIT_FLUTTER_ROOT must name a Flutter SDK').toBeDefined(),
+);
 test.describe.configure({ timeout: 2 * COMPILE_TIMEOUT_MS });
 
 async function runOnWeb(app: AppDriver, page: Page, template: ProjectTemplate) {
