@@ -65,7 +65,7 @@ export default function CodeEditor({ ref, colors, fontSize, options, postMessage
   return (
     <div
       ref={containerRef}
-      style={{ position: 'absolute', inset: 0, ...createThemeVariables(colors, fontSize) }}
+      style={{ position: 'absolute', inset: 0, contain: 'strict', ...createThemeVariables(colors, fontSize) }}
     />
   );
 }

@@ -1,14 +1,14 @@
 import {
   autocompletion,
   type Completion,
-  type CompletionContext,
+  CompletionContext,
   type CompletionResult,
   completionStatus,
   insertCompletionText,
   pickedCompletion,
   snippet,
 } from '@codemirror/autocomplete';
-import type { Extension } from '@codemirror/state';
+import { type EditorState, type Extension, Prec } from '@codemirror/state';
 import { EditorView, type ViewUpdate } from '@codemirror/view';
 
 import type { CompletionOption } from '@/services/editor/viewProtocol';
@@ -18,13 +18,32 @@ import type { HostLink } from './viewOptions';
 const IDENTIFIER = /^[\w$]*$/;
 
 export function createCompletion(host: HostLink): Extension {
+  const prefetches = new WeakMap<EditorState, Promise<CompletionResult | null>>();
+
+  /** CodeMirror asks from a timer, which the browser holds back until it has painted the keystroke. */
+  function prefetchCompletions({ state, startState, docChanged }: ViewUpdate) {
+    if (!docChanged || completionStatus(state) !== 'pending' || completionStatus(startState) === 'pending')
+      return;
+    prefetches.set(
+      state,
+      getCompletions(new CompletionContext(state, state.selection.main.from, false), host),
+    );
+  }
+
   const completion = autocompletion({
-    override: [(context) => getCompletions(context, host)],
+    override: [
+      (context) => (!context.explicit && prefetches.get(context.state)) || getCompletions(context, host),
+    ],
     // The default of 100 ms would be most of the time that a completion takes.
     activateOnTypingDelay: 0,
     maxRenderedOptions: 16,
   });
-  return [completion, EditorView.updateListener.of(makeListFocusable)];
+  return [
+    completion,
+    // Last, so that the host has received the edit before the request.
+    Prec.lowest(EditorView.updateListener.of(prefetchCompletions)),
+    EditorView.updateListener.of(makeListFocusable),
+  ];
 }
 
 /** WCAG asks that a scrolling region can take the keyboard focus, and CodeMirror has no option for it. */
