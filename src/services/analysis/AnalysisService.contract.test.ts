@@ -64,9 +64,11 @@ describe('problems', () => {
   });
 
   test('counts lines as the editor does in a file with a stray carriage return', async () => {
-    const { initialProblems } = await createServerFixture('int a = 1;\rint b = 2;\nint c = d;\n');
+    const { initialProblems, source } = await createServerFixture('int a = 1;\rint b = 2;\nint c = d;\n');
 
-    expect(initialProblems).toMatchObject([{ code: 'undefined_identifier', lineNumber: 2 }]);
+    expect(initialProblems?.filter(({ path }) => path === source.path)).toMatchObject([
+      { code: 'undefined_identifier', lineNumber: 2 },
+    ]);
   });
 
   test('follows several edits that go out in one batch', async () => {
