@@ -20,7 +20,7 @@ const listingSchema = z.object({
   versions: z.array(z.object({ version: z.string(), archive_url: z.url() })),
 });
 
-export interface LockOptions {
+interface LockOptions {
   registryUrl: string;
   /** An empty directory, in which `flutter pub get` runs. */
   workingDirectory: string;

@@ -2,7 +2,7 @@ import type { Platform } from '@/platform/Platform';
 
 import { CommonError } from '../core/AppError';
 
-export interface ExportRequest {
+interface ExportRequest {
   path: string;
   fileName: string;
   mimeType: string;

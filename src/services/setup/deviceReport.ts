@@ -7,7 +7,7 @@ export const MINIMUM_MEMORY_GB = 4;
 export const RECOMMENDED_MEMORY_GB = 8;
 
 /** A reason that Setup cannot start, which the user cannot remove from inside Pipit. */
-export type SetupBlocker = 'unsupportedProcessor' | 'secondaryUser' | 'payloadMissing';
+type SetupBlocker = 'unsupportedProcessor' | 'secondaryUser' | 'payloadMissing';
 
 export interface DeviceReport {
   isArm64: boolean;

@@ -17,8 +17,6 @@ import type { KeystoreEntry } from './keytoolOutput';
 import { isSigningError, SigningError } from './SigningError';
 import { isExpired, type KeyPasswords, type KeyStatus, type SigningKey } from './SigningKey';
 
-export type { SigningKey };
-
 const MAX_KEYSTORE_BYTES = 5_000_000;
 
 interface Dependencies extends CoreServices {

@@ -19,8 +19,6 @@ import {
 import { installArchive } from './installArchive';
 import { installPackages, removeUnusedPackages } from './componentPackages';
 
-export type { ComponentId };
-
 const READ_ONLY_MODE = 0o444;
 
 export type ComponentState =

@@ -9,8 +9,6 @@ import type { Artifact } from '@/services/handoff/HandoffService';
 import { useErrorToast } from '../common/useErrorToast';
 import { useFileManagerChoice } from './useFileManagerChoice';
 
-export type { Artifact };
-
 type HandoffAction = (artifact: Artifact, onBuildAgain: () => void) => Promise<void>;
 
 /** Each action shows its own sheets, toasts and errors. A missing file gives a message that offers `onBuildAgain`. */
