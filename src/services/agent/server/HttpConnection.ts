@@ -15,7 +15,7 @@ import {
 } from './httpMessages';
 
 export const MAX_BODY_BYTES = 4_000_000;
-export const RECEIVE_TIMEOUT_MS = 10_000;
+const RECEIVE_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 120_000;
 /** Closing while the client is still sending resets the connection, and the client loses the response. */
 const LINGER_MS = 1000;
