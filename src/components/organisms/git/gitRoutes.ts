@@ -19,7 +19,7 @@ const diffTargetSchema: z.ZodType<DiffTarget> = z.object({
 
 export const gitRoutes = {
   commit: (projectId: string, hash: string) => `${routes.projectPage(projectId, 'git')}/commits/${hash}`,
-  /** The target is in hexadecimal, because the router decodes a parameter twice and a path may contain `%`. */
+  /** The target is in hexadecimal, so that no URL decoding can alter a path that contains `%`, `+` or `#`. */
   diff: (projectId: string, target: DiffTarget) =>
     `${routes.projectPage(projectId, 'git')}/diff?target=${Buffer.from(JSON.stringify(target)).toString('hex')}`,
 };
