@@ -3,7 +3,7 @@ import type { FileSystem } from '@/platform/fileSystem';
 import type { BuildOptions } from './BuildOptions';
 import type { SizeBreakdown, SizeCategory } from './buildResults';
 
-export interface ZipEntry {
+interface ZipEntry {
   name: string;
   compressedBytes: number;
 }

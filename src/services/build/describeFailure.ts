@@ -6,7 +6,7 @@ import { formatBuildCommand } from './buildCommand';
 import type { BuildFailure } from './BuildFailure';
 import type { BuildRecord } from './BuildRecord';
 
-export interface FailureText {
+interface FailureText {
   title: string;
   message: string;
   /** Tool output, to show as code. */

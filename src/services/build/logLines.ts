@@ -1,6 +1,6 @@
 export type LogLevel = 'error' | 'warning' | 'info';
 
-export interface SourceReference {
+interface SourceReference {
   /** As the tool printed it: absolute, or relative to the app directory. */
   path: string;
   lineNumber: number;

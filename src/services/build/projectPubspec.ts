@@ -11,7 +11,7 @@ import type { SourceError } from './BuildFailure';
 
 const PUBSPEC_PATH = 'pubspec.yaml';
 
-export type PubspecResult =
+type PubspecResult =
   { pubspec: Pubspec; text: string; error?: undefined } | { pubspec: null; error: SourceError };
 
 /** Reads the editor's text, which is what a build saves first. A missing file counts as an empty one. */

@@ -26,7 +26,7 @@ const TASK_NAMES = [
 ];
 const OUTPUT_STEP_COUNT = 10 * TASK_NAMES.length;
 
-export interface GradleTask {
+interface GradleTask {
   name: string;
   /** The capitalized flavor and mode, such as `StagingRelease`. */
   variantName: string;
