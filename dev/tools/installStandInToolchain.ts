@@ -67,16 +67,20 @@ export async function installStandInToolchain(
 
 /** The real framework depends on real packages, so it uses this computer's pub cache and pub.dev. */
 function locateRealSdk(flutterRoot: string): FlutterSdk {
-  const { ANDROID_HOME, JAVA_HOME, PUB_CACHE } = process.env;
+  const androidHome = process.env.ANDROID_HOME;
+  const javaHome = process.env.JAVA_HOME;
   return {
     flutterRoot,
-    pubCacheDirectory: PUB_CACHE ?? join(homedir(), '.pub-cache'),
+    pubCacheDirectory: process.env.PUB_CACHE ?? join(homedir(), '.pub-cache'),
     toolPaths: {
       flutter: join(flutterRoot, 'bin/flutter'),
       dart: join(flutterRoot, 'bin/dart'),
       apksigner: findExecutable('apksigner'),
     },
-    environment: { ...(ANDROID_HOME && { ANDROID_HOME }), ...(JAVA_HOME && { JAVA_HOME }) },
+    environment: {
+      ...(androidHome && { ANDROID_HOME: androidHome }),
+      ...(javaHome && { JAVA_HOME: javaHome }),
+    },
   };
 }
 

@@ -38,7 +38,8 @@ export function assertInProject(): void {
 }
 
 export function getEnvironmentVariable(name: string): string {
-  const value = process.env[name];
+  const environment = process.env;
+  const value = environment[name];
   if (value === undefined) throw new ToolExit(`The environment variable ${name} is not set`);
   return value;
 }

@@ -37,10 +37,11 @@ export function describeFailure(failure: BuildFailure, t: TFunction<'build'>): F
         title,
         message: t('failures.insufficientStorage.message', { size: formatBytes(failure.shortfallBytes) }),
       };
-    default: {
-      const key: string = `build:failures.${failure.kind}.message`;
-      return { title, message: t(key, { replace: failure, defaultValue: title }) };
-    }
+    default:
+      return {
+        title,
+        message: t(`build:failures.${failure.kind}.message`, { replace: failure, defaultValue: title }),
+      };
   }
 }
 
