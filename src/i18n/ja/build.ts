@@ -162,7 +162,7 @@ export const build: Translation<typeof source> = {
     openApk: 'APKを開く',
     share: '共有',
     export: 'ダウンロードに保存',
-    apkHint: 'ファイルアプリでタップするとインストールできます。',
+    apkHint: 'ファイルアプリでタップしてインストール',
     aabHint: 'Play Console用です。インストールはできません。',
     copyPrompt: 'プロンプトとしてコピー',
     copyPromptHint: 'エラーと該当コードをAIアシスタント向けに',
