@@ -1,4 +1,4 @@
-import { lazy, memo, Suspense, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAnalysis } from '@/hooks/useAnalysis';
@@ -8,11 +8,8 @@ import type { ViewMessage, ViewRequest } from '@/services/editor/viewProtocol';
 import type { Project } from '@/services/projects/Project';
 import { useTheme } from '@/theme/useTheme';
 
-import { CodeSkeleton } from './CodeSkeleton';
-import type { CodeEditorHandle } from './dom/CodeEditor';
+import CodeEditor, { type CodeEditorHandle } from './dom/CodeEditor';
 import type { ViewOptions } from './dom/viewOptions';
-
-const CodeEditor = lazy(() => import('./dom/CodeEditor'));
 
 const webViewProps = { style: { flex: 1 } };
 
@@ -35,16 +32,14 @@ export const CodeView = memo(function CodeView({ project, connection }: Props) {
   );
 
   return (
-    <Suspense fallback={<CodeSkeleton />}>
-      <CodeEditor
-        ref={editorRef}
-        colors={colors}
-        fontSize={fontSize}
-        options={options}
-        postMessage={postMessage}
-        dom={webViewProps}
-      />
-    </Suspense>
+    <CodeEditor
+      ref={editorRef}
+      colors={colors}
+      fontSize={fontSize}
+      options={options}
+      postMessage={postMessage}
+      dom={webViewProps}
+    />
   );
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { lazy, Suspense, useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { useEditorTabs } from '@/hooks/useEditorTabs';
@@ -9,7 +9,7 @@ import type { ViewEvent } from '@/services/editor/viewProtocol';
 import type { Project } from '@/services/projects/Project';
 import { createStyles } from '@/theme/createStyles';
 
-import { CodeView } from './CodeView';
+import { CodeSkeleton } from './CodeSkeleton';
 import { EditorBanners } from './EditorBanners';
 import { EditorPlaceholder } from './EditorPlaceholder';
 import { EditorTabBar } from './EditorTabBar';
@@ -17,6 +17,10 @@ import { FindBar } from './FindBar';
 import { KeyRow } from './KeyRow';
 import { useEditorActions } from './useEditorActions';
 import { useEditorMenu } from './useEditorMenu';
+
+// Suspense must enclose the owner of the WebView's ref. Expo binds that ref during the first render,
+// which Suspense may discard, and a ref that outlives that render never gets the WebView's methods.
+const CodeView = lazy(() => import('./CodeView').then((module) => ({ default: module.CodeView })));
 
 type Props = { project: Project; isVisible: boolean };
 
@@ -82,7 +86,9 @@ function SessionPane({ project, isVisible }: Props) {
       )}
       <EditorBanners project={project} />
       <View style={styles.body}>
-        <CodeView project={project} connection={connection} />
+        <Suspense fallback={<CodeSkeleton />}>
+          <CodeView project={project} connection={connection} />
+        </Suspense>
         {!isText && <EditorPlaceholder project={project} />}
       </View>
       {hasKeyRow && (

@@ -1,11 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import SquareTerminal from 'lucide-react-native/icons/square-terminal';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { lazy, Suspense, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/atoms/Button';
+import { Spinner } from '@/components/atoms/Spinner';
 import { StateMessage } from '@/components/molecules/StateMessage';
 import { useErrorToast } from '@/components/organisms/common/useErrorToast';
 import { useServices } from '@/hooks/useServices';
@@ -16,7 +17,12 @@ import { SessionTabs } from './SessionTabs';
 import { TerminalControls } from './TerminalControls';
 import type { TerminalFieldRef } from './TerminalField';
 import { TerminalMenuButton } from './TerminalMenuButton';
-import { TerminalScreen, type TerminalScreenHandle } from './TerminalScreen';
+import type { TerminalScreenHandle } from './TerminalScreen';
+
+// Suspense must enclose the owner of the WebView's ref, for the reason given in EditorPane.
+const TerminalScreen = lazy(() =>
+  import('./TerminalScreen').then((module) => ({ default: module.TerminalScreen })),
+);
 
 /** Below this height in dp, the session tabs and the key row give their room to the output. */
 const COMPACT_HEIGHT = 250;
@@ -25,7 +31,7 @@ type Props = { project: Project; isVisible: boolean };
 
 /** Fills its parent. Mounted when first shown, then stays mounted while hidden. The workspace shrinks it above the keyboard. */
 export function TerminalPane({ project, isVisible }: Props) {
-  const { t } = useTranslation('terminal');
+  const { t } = useTranslation(['terminal', 'ui']);
   const styles = useStyles();
   const { terminal } = useServices();
   const showError = useErrorToast();
@@ -91,7 +97,15 @@ export function TerminalPane({ project, isVisible }: Props) {
           trailing={menuButton}
         />
       )}
-      <TerminalScreen session={activeSession} ref={screenRef} isVisible={isVisible} onTap={focusField} />
+      <Suspense
+        fallback={
+          <View style={styles.loading}>
+            <Spinner label={t('ui:loading')} />
+          </View>
+        }
+      >
+        <TerminalScreen session={activeSession} ref={screenRef} isVisible={isVisible} onTap={focusField} />
+      </Suspense>
       <TerminalControls
         projectId={project.id}
         session={activeSession}
@@ -105,6 +119,7 @@ export function TerminalPane({ project, isVisible }: Props) {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   pane: { flex: 1, backgroundColor: colors.background },
+  loading: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   empty: { flex: 1, justifyContent: 'center', paddingHorizontal: spacing.screen },
   emptyButton: { alignSelf: 'center' },
 }));

@@ -1,14 +1,4 @@
-import {
-  lazy,
-  memo,
-  type Ref,
-  Suspense,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-  useState,
-} from 'react';
+import { memo, type Ref, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -23,9 +13,7 @@ import { createStyles } from '@/theme/createStyles';
 import { useTheme } from '@/theme/useTheme';
 
 import { createXtermTheme } from './createXtermTheme';
-import type { XtermHandle } from './dom/XtermView';
-
-const XtermView = lazy(() => import('./dom/XtermView'));
+import XtermView, { type XtermHandle } from './dom/XtermView';
 
 export interface TerminalScreenHandle {
   copyOutput: () => void;
@@ -70,22 +58,20 @@ export const TerminalScreen = memo(function TerminalScreen({ ref, session, isVis
 
   return (
     <View role="log" aria-label={t('output')} aria-live="off" style={styles.screen}>
-      <Suspense>
-        <XtermView
-          ref={xtermRef}
-          dom={{ scrollEnabled: false, style: styles.webView }}
-          theme={theme}
-          fontSize={fontSize}
-          isCursorVisible={isOnPty}
-          isScreenReaderEnabled={isScreenReaderEnabled}
-          onReady={() => setFeed(new ScreenFeed((text) => xtermRef.current?.write(text)))}
-          onWritten={handleWritten}
-          onResize={(columnCount, rowCount) => setSize({ columnCount, rowCount })}
-          onReply={(text) => isOnPty && !feed?.isReplaying() && session.writeInput(text)}
-          onText={(text) => copyText(text, t('menu.copied'))}
-          onTap={onTap}
-        />
-      </Suspense>
+      <XtermView
+        ref={xtermRef}
+        dom={{ scrollEnabled: false, style: styles.webView }}
+        theme={theme}
+        fontSize={fontSize}
+        isCursorVisible={isOnPty}
+        isScreenReaderEnabled={isScreenReaderEnabled}
+        onReady={() => setFeed(new ScreenFeed((text) => xtermRef.current?.write(text)))}
+        onWritten={handleWritten}
+        onResize={(columnCount, rowCount) => setSize({ columnCount, rowCount })}
+        onReply={(text) => isOnPty && !feed?.isReplaying() && session.writeInput(text)}
+        onText={(text) => copyText(text, t('menu.copied'))}
+        onTap={onTap}
+      />
       {!feed && (
         <View style={styles.loading}>
           <Spinner label={t('ui:loading')} />
