@@ -48,6 +48,7 @@ export function FilesPane({ project }: Props) {
             <FlashList
               data={nodes}
               extraData={activePath}
+              keyboardShouldPersistTaps="handled"
               keyExtractor={({ path }) => path}
               maintainVisibleContentPosition={{ disabled: true }}
               ListEmptyComponent={<StateMessage title={t('files.emptyTitle')} />}
