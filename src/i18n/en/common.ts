@@ -20,6 +20,7 @@ export const common = {
       'Its code and build scripts will run with the same access as Pipit, including your other projects and keys. Continue only if you know where it came from.',
     confirm: 'Trust and continue',
   },
+  discard: { title: 'Discard what you typed?', confirm: 'Discard', cancel: 'Keep editing' },
   appChoice: {
     title: 'Which app do you want to open?',
     subtitle: 'Preview and Build will use it.',

@@ -57,7 +57,6 @@ export const signing = {
     submit: 'Import',
     done: 'Imported {{alias}}',
   },
-  discard: { title: 'Discard what you typed?', confirm: 'Discard', cancel: 'Keep editing' },
   details: {
     title: 'Signing key',
     validUntil: 'Valid until',

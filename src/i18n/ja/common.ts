@@ -21,6 +21,7 @@ export const common: Translation<typeof source> = {
       'コードとビルドスクリプトは Pipit と同じ権限で動き、ほかのプロジェクトや鍵にもアクセスできます。入手元が確かな場合にだけ続けてください。',
     confirm: '信頼して続ける',
   },
+  discard: { title: '入力内容を破棄しますか？', confirm: '破棄', cancel: '入力を続ける' },
   appChoice: {
     title: 'どのアプリを開きますか？',
     subtitle: 'プレビューとビルドの対象になります。',

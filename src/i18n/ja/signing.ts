@@ -63,7 +63,6 @@ export const signing: Translation<typeof source> = {
     submit: 'インポート',
     done: '{{alias}} をインポートしました',
   },
-  discard: { title: '入力内容を破棄しますか？', confirm: '破棄', cancel: '入力を続ける' },
   details: {
     title: '署名鍵',
     validUntil: '有効期限',

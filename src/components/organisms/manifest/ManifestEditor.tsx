@@ -13,8 +13,8 @@ import { useManifestDraft } from '@/hooks/useManifestDraft';
 import type { Project } from '@/services/projects/Project';
 import { PubspecError } from '@/services/pubspec/PubspecError';
 
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useErrorToast } from '../common/useErrorToast';
-import { useDiscardGuard } from '../signing/useDiscardGuard';
 import { AppFields } from './AppFields';
 import { ManifestLists } from './ManifestLists';
 import { RawYamlEditor } from './RawYamlEditor';

@@ -9,13 +9,13 @@ import { Notice } from '@/components/molecules/Notice';
 import { Row } from '@/components/molecules/Row';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { TextField } from '@/components/molecules/TextField';
+import { useDiscardGuard } from '@/components/organisms/common/useDiscardGuard';
 import { useToast } from '@/components/overlays/useToast';
 import { FormScreen } from '@/components/templates/FormScreen';
 import { useErrorMessage } from '@/hooks/useErrorMessage';
 import { routes } from '@/routes';
 import { isSigningError } from '@/services/signing/SigningError';
 
-import { useDiscardGuard } from './useDiscardGuard';
 import { useKeystoreImport } from './useKeystoreImport';
 
 export function ImportKeyForm() {

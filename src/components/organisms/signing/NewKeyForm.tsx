@@ -14,8 +14,8 @@ import { useSigningKeys } from '@/hooks/useSigningKeys';
 import { routes } from '@/routes';
 import { createKeyFormSchema, DEFAULT_VALID_YEARS, type KeyRequest } from '@/services/signing/keyRequest';
 
+import { useDiscardGuard } from '../common/useDiscardGuard';
 import { useErrorToast } from '../common/useErrorToast';
-import { useDiscardGuard } from './useDiscardGuard';
 
 type Props = {
   /** The project to link the key to. With it, the form returns to its caller instead of showing the key. */

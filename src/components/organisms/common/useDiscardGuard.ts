@@ -6,7 +6,7 @@ import { useDialogs } from '@/components/overlays/useDialogs';
 
 /** Asks before a form with typed text is left. Call the returned function to leave without the question. */
 export function useDiscardGuard(hasInput: boolean): () => void {
-  const { t } = useTranslation('signing');
+  const { t } = useTranslation('common');
   const dialogs = useDialogs();
   const [isReleased, setIsReleased] = useState(false);
 
