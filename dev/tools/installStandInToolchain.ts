@@ -1,6 +1,6 @@
-import { mkdir, rm, symlink, writeFile } from 'node:fs/promises';
+import { rm, symlink, writeFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
-import { delimiter, dirname, join } from 'node:path';
+import { delimiter, join } from 'node:path';
 
 import type { PayloadInfo, ToolchainLayout } from '@/platform/toolchain';
 
@@ -9,6 +9,7 @@ import { bundleStandIn } from './bundleStandIn';
 import { findExecutable } from './findExecutable';
 import { SEEDED_PACKAGES, seedPubCache } from './seedPubCache';
 import { STAND_IN_TOOL_VERSIONS } from './toolVersions';
+import { writeFileWithParents } from './writeFileWithParents';
 
 type FlutterSdk = Pick<ToolchainLayout, 'flutterRoot' | 'pubCacheDirectory' | 'toolPaths' | 'environment'>;
 
@@ -114,9 +115,4 @@ async function installLauncher(toolName: string, binDirectory: string): Promise<
   const script = `#!/bin/sh\nexec "${process.execPath}" "${await bundleStandIn(toolName)}" "$@"\n`;
   await writeFile(launcherPath, script, { mode: 0o755 });
   return launcherPath;
-}
-
-async function writeFileWithParents(path: string, text: string): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, text);
 }

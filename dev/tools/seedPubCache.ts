@@ -1,8 +1,8 @@
-import { mkdir, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { join } from 'node:path';
 
 import { getFixtureArchive } from '../registry/fixtureArchives';
 import { findFixturePackage, getFixtureFiles } from '../registry/fixturePackages';
+import { writeFileWithParents } from './writeFileWithParents';
 
 /** The hosted packages that a new project depends on. The payload bundles the real ones. */
 export const SEEDED_PACKAGES = [
@@ -28,9 +28,4 @@ export async function seedPubCache(
       await writeFileWithParents(join(pubCacheDirectory, 'hosted', host, id, relativePath), text);
     }
   }
-}
-
-async function writeFileWithParents(path: string, text: string): Promise<void> {
-  await mkdir(dirname(path), { recursive: true });
-  await writeFile(path, text);
 }

@@ -1,9 +1,10 @@
 import { DownloadTask, File, type DownloadTaskOptions } from 'expo-file-system';
 
+import { toFileUri } from '@/utils/fileUri';
+
 import type { FileSystem } from '../fileSystem';
 import type { Downloader, DownloadOptions } from '../network';
 import { PlatformError } from '../PlatformError';
-import { toFileUri } from './fileUri';
 import { toPlatformError } from './mapErrors';
 
 // The server's answer to a range that starts at the end: the earlier download was complete.

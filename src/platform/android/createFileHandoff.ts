@@ -3,11 +3,12 @@ import { File } from 'expo-file-system';
 import type { IntentLauncherParams } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
 
+import { fromFileUri, toFileUri } from '@/utils/fileUri';
+
 import type { HandoffModule } from '../../../modules/toolchain/nativeModules';
 import type { FileSystem } from '../fileSystem';
 import { type ApkViewer, EXPORT_DIRECTORY, type FileHandoff } from '../handoff';
 import { PlatformError } from '../PlatformError';
-import { fromFileUri, toFileUri } from './fileUri';
 import { mapErrors, toPlatformError } from './mapErrors';
 import { startActivity } from './startActivity';
 

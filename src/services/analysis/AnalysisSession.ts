@@ -1,6 +1,7 @@
 import { join } from 'pathe';
 
 import { Emitter } from '@/utils/Emitter';
+import { toFileUri } from '@/utils/fileUri';
 
 import { EditorError } from '../editor/EditorError';
 import type { EditorSession } from '../editor/EditorSession';
@@ -10,7 +11,6 @@ import { applyWorkspaceEdit } from './applyWorkspaceEdit';
 import { DocumentSynchronizer } from './DocumentSynchronizer';
 import { ResponseError } from './JsonRpcConnection';
 import { LanguageServer } from './LanguageServer';
-import { toFileUri } from './lspConversions';
 
 interface ServerRun {
   server: LanguageServer;

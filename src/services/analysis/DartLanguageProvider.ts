@@ -1,6 +1,7 @@
 import type * as lsp from 'vscode-languageserver-types';
 
 import type { Unsubscribe } from '@/utils/Emitter';
+import { toFileUri } from '@/utils/fileUri';
 
 import { EditorError } from '../editor/EditorError';
 import type { LanguageProvider, TextDocument } from '../editor/ViewConnection';
@@ -11,7 +12,6 @@ import { ResponseError } from './JsonRpcConnection';
 import {
   toChangeSet,
   toCompletionOption,
-  toFileUri,
   toHoverInfo,
   toOffset,
   toPosition,

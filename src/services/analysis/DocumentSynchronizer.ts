@@ -2,11 +2,12 @@ import { ChangeSet, type Text } from '@codemirror/state';
 import type { Range } from 'vscode-languageserver-types';
 
 import type { Unsubscribe } from '@/utils/Emitter';
+import { toFileUri } from '@/utils/fileUri';
 
 import type { EditorSession } from '../editor/EditorSession';
 import type { TextBuffer } from '../editor/TextBuffer';
 import type { JsonRpcConnection } from './JsonRpcConnection';
-import { toFileUri, toRange } from './lspConversions';
+import { toRange } from './lspConversions';
 
 /** Edits within this interval go out together, so the analyzer does not restart on each keystroke. */
 const CHANGE_BATCH_INTERVAL_MS = 250;

@@ -1,11 +1,11 @@
 import type { Diagnostic, WorkspaceEdit } from 'vscode-languageserver-types';
 
 import type { ProcessHandle } from '@/platform/toolchain';
+import { fromFileUri, toFileUri } from '@/utils/fileUri';
 
 import { EditorError } from '../editor/EditorError';
 import type { ProcessRunner } from '../process/ProcessRunner';
 import { JsonRpcConnection } from './JsonRpcConnection';
-import { toFileUri, toPath } from './lspConversions';
 
 const MAX_STDERR_LENGTH = 2000;
 
@@ -99,7 +99,7 @@ export class LanguageServer {
           .then(() => ({ applied: true }));
       case 'textDocument/publishDiagnostics': {
         const { uri, diagnostics } = params as { uri: string; diagnostics: Diagnostic[] };
-        this.listener.onDiagnostics(toPath(uri), diagnostics);
+        this.listener.onDiagnostics(fromFileUri(uri), diagnostics);
         return null;
       }
       case '$/analyzerStatus':

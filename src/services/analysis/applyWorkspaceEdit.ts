@@ -1,13 +1,15 @@
 import type { WorkspaceEdit } from 'vscode-languageserver-types';
 
+import { fromFileUri } from '@/utils/fileUri';
+
 import { EditorError } from '../editor/EditorError';
 import type { EditorSession } from '../editor/EditorSession';
-import { toChangeSet, toPath } from './lspConversions';
+import { toChangeSet } from './lspConversions';
 
 /** Opens each affected file and leaves its edits unsaved, so that the user can review and undo them. */
 export async function applyWorkspaceEdit(session: EditorSession, edit: WorkspaceEdit): Promise<void> {
   for (const [uri, textEdits] of Object.entries(edit.changes ?? {})) {
-    const path = toPath(uri);
+    const path = fromFileUri(uri);
     if (session.store.getState().activeTab?.path !== path) await session.openFile(path);
     const { activeTab } = session.store.getState();
     if (activeTab?.path !== path || activeTab.content.kind !== 'text' || activeTab.isReadOnly) {

@@ -1,11 +1,13 @@
 import type { Text } from '@codemirror/state';
 import type * as lsp from 'vscode-languageserver-types';
 
+import { fromFileUri, toFileUri } from '@/utils/fileUri';
+
 import { EditorError } from '../editor/EditorError';
 import type { TextDocument } from '../editor/ViewConnection';
 import type { AnalysisSession } from './AnalysisSession';
 import { applyWorkspaceEdit } from './applyWorkspaceEdit';
-import { toChangeSet, toFileUri, toPath, toPosition, toRange } from './lspConversions';
+import { toChangeSet, toPosition, toRange } from './lspConversions';
 
 const ACTION_KINDS = ['quickfix', 'refactor', 'source'] as const;
 
@@ -44,7 +46,7 @@ export async function goToDefinition(session: AnalysisSession, { path, buffer }:
   const target = locations?.[0];
   if (!target) return false;
   const { line, character } = target.range.start;
-  await session.editorSession.openFile(toPath(target.uri), line + 1, character + 1);
+  await session.editorSession.openFile(fromFileUri(target.uri), line + 1, character + 1);
   return true;
 }
 

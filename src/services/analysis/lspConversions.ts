@@ -10,16 +10,7 @@ import type {
 
 import type { CompletionOption, HoverInfo, ViewDiagnostic } from '../editor/viewProtocol';
 
-const FILE_SCHEME = 'file://';
 const SNIPPET_FORMAT = 2;
-
-export function toFileUri(path: string): string {
-  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
-}
-
-export function toPath(fileUri: string): string {
-  return decodeURIComponent(fileUri.slice(FILE_SCHEME.length));
-}
 
 export function toPosition(text: Text, offset: number): Position {
   const clampedOffset = Math.min(offset, text.length);

@@ -4,7 +4,7 @@ import { routes } from '@/routes';
 import { formatMegabytes } from '@/utils/format';
 
 import { getErrorText } from '../core/AppError';
-import { throwIfCancelled } from '../core/cancellation';
+import { throwIfCancelled, waitForAbort } from '../core/cancellation';
 import type { Project } from '../projects/Project';
 import { listDefineSecrets } from './buildCommand';
 import type { BuildDependencies } from './BuildDependencies';
@@ -74,7 +74,7 @@ export class BuildJob {
   private async waitForTurn(earlierJobs: BuildJob[]): Promise<void> {
     await Promise.race([
       Promise.all(earlierJobs.map(({ completion }) => completion)),
-      new Promise((resolve) => this.controller.signal.addEventListener('abort', resolve)),
+      waitForAbort(this.controller.signal),
     ]);
   }
 

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 
-import { throwIfCancelled } from '../core/cancellation';
+import { throwIfCancelled, waitForAbort } from '../core/cancellation';
 import { DependencyError } from './DependencyError';
 
 interface TrackedTask {
@@ -63,8 +63,4 @@ export class PackageLocks {
     }
     return this.cacheMutex.runExclusive(task);
   }
-}
-
-function waitForAbort(signal: AbortSignal | undefined): Promise<null> {
-  return new Promise((resolve) => signal?.addEventListener('abort', () => resolve(null)));
 }

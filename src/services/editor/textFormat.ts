@@ -1,6 +1,7 @@
 import { ChangeSet, Text } from '@codemirror/state';
 
-const BYTE_ORDER_MARK = '\uFEFF';
+import { BYTE_ORDER_MARK } from '@/utils/fileText';
+
 const BARE_LINE_FEED = /(^|[^\r])\n/;
 
 /** What the editor hides from the user and restores on saving. */

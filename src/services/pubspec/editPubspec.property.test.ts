@@ -1,6 +1,8 @@
 import { diffArrays } from 'diff';
 import fc from 'fast-check';
 
+import { normalizeText } from '@/utils/fileText';
+
 import {
   addAsset,
   addFontFile,
@@ -12,7 +14,7 @@ import {
 import { applyFieldChanges, getFieldValue, listChangedFields } from './manifestFields';
 import { mergeEdits, splitLines } from './mergeEdits';
 import { parsePubspec } from './pubspec';
-import { applyInputText, toInputText } from './rawText';
+import { applyInputText } from './rawText';
 
 const PARAMETERS = { seed: 20_270_111, numRuns: 200 };
 
@@ -96,7 +98,7 @@ test('a save with no change is byte-identical', () => {
       };
       const editedText = applyFieldChanges(text, listChangedFields(pubspec, values));
 
-      expect(mergeEdits(text, applyInputText(editedText, toInputText(editedText)), text)).toBe(text);
+      expect(mergeEdits(text, applyInputText(editedText, normalizeText(editedText)), text)).toBe(text);
     }),
     PARAMETERS,
   );

@@ -14,12 +14,13 @@ import {
   type YAMLSeq,
 } from 'yaml';
 
+import { getByteOrderMark } from '@/utils/fileText';
+
 import { PubspecError } from './PubspecError';
 import { findLineNumber, parseYamlDocument, type YamlPath } from './yamlDocument';
 import {
   formatFlowItems,
   formatScalar,
-  getByteOrderMark,
   getColumn,
   getDashOffset,
   getEnd,

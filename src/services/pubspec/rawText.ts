@@ -1,10 +1,6 @@
-import { splitLines } from './mergeEdits';
-import { getByteOrderMark, getLineEnding } from './yamlLayout';
+import { getByteOrderMark, getLineEnding } from '@/utils/fileText';
 
-/** What a text input can hold: no byte order mark, and LF line endings. */
-export function toInputText(fileText: string): string {
-  return fileText.slice(getByteOrderMark(fileText).length).replaceAll('\r\n', '\n');
-}
+import { splitLines } from './mergeEdits';
 
 /** Carries an edit of the input's text over to the file's, in which the other lines keep their bytes. */
 export function applyInputText(fileText: string, inputText: string): string {

@@ -1,5 +1,7 @@
 import { isCollection, isNode, isPair, isScalar, type Node, Scalar, stringify, type YAMLSeq } from 'yaml';
 
+import { getLineEnding } from '@/utils/fileText';
+
 export type YamlValue = string | number | YamlValue[] | { [key: string]: YamlValue };
 
 const DEFAULT_INDENT_WIDTH = 2;
@@ -7,14 +9,6 @@ const ONE_LINE_OPTIONS = { lineWidth: 0, blockQuote: false, doubleQuotedAsJSON: 
 
 export function spliceText(text: string, start: number, end: number, replacement: string): string {
   return text.slice(0, start) + replacement + text.slice(end);
-}
-
-export function getByteOrderMark(text: string): string {
-  return text.startsWith('\uFEFF') ? '\uFEFF' : '';
-}
-
-export function getLineEnding(text: string): string {
-  return /\r?\n/.exec(text)?.[0] ?? '\n';
 }
 
 export function getLineStart(text: string, offset: number): number {

@@ -4,10 +4,11 @@ import { ScrollView, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { verbatimInputProps } from '@/components/atoms/Input';
 import { Text } from '@/components/atoms/Text';
-import { applyInputText, toInputText } from '@/services/pubspec/rawText';
+import { applyInputText } from '@/services/pubspec/rawText';
 import { createStyles } from '@/theme/createStyles';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+import { normalizeText } from '@/utils/fileText';
 
 const LINE_HEIGHT = 20;
 /** A generous width of one column of the code font. Too little would wrap a line away from its number. */
@@ -24,7 +25,7 @@ export function RawYamlEditor({ text, errorLineNumber, onChangeText }: Props) {
   const { fontScale } = useWindowDimensions();
   const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
   const hasOpened = useRef(false);
-  const inputText = toInputText(text);
+  const inputText = normalizeText(text);
   const lines = inputText.split('\n');
   const lineHeight = LINE_HEIGHT * fontScale;
   const columnCount = lines.reduce((count, line) => Math.max(count, countColumns(line)), 0);

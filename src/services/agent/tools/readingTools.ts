@@ -1,12 +1,14 @@
 import { relative } from 'pathe';
 import { z } from 'zod';
 
+import { normalizeText } from '@/utils/fileText';
+
 import { isInsideDirectory } from '../../core/files';
 import { isProtectedPath, resolveAgentPath } from '../policy/agentPaths';
 import { ToolError } from '../ToolError';
 import { defineTool, type ToolContext } from './AgentTool';
 import { joinLines, takeFittingLines } from './boundedText';
-import { FILE_TIMEOUT_MS, normalizeText, pathSchema, resolveExistingFile } from './textFiles';
+import { FILE_TIMEOUT_MS, pathSchema, resolveExistingFile } from './textFiles';
 
 const MAX_MATCH_COUNT = 200;
 

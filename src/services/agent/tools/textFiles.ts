@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { getLineEnding, normalizeText } from '@/utils/fileText';
+
 import { resolveAgentPath } from '../policy/agentPaths';
 import { ToolError } from '../ToolError';
 import type { ToolContext } from './AgentTool';
 
 const MAX_FILE_BYTES = 2_000_000;
-const BYTE_ORDER_MARK = '\uFEFF';
 
 export const FILE_TIMEOUT_MS = 30_000;
 export const pathSchema = z.string().min(1).max(1000).describe('Relative to the project root: lib/main.dart');
@@ -27,16 +28,7 @@ export async function resolveExistingFile(context: ToolContext, agentPath: strin
   return path;
 }
 
-/** The agent sees every file with LF line endings and no BOM. */
-export function normalizeText(fileText: string): string {
-  return fileText.replace(/^\uFEFF/, '').replaceAll('\r\n', '\n');
-}
-
 /** Gives `text` the line ending of the first line of `fileText`. */
 export function matchLineEndings(text: string, fileText: string): string {
-  return normalizeText(text).replaceAll('\n', /\r?\n/.exec(fileText)?.[0] ?? '\n');
-}
-
-export function getByteOrderMark(fileText: string): string {
-  return fileText.startsWith(BYTE_ORDER_MARK) ? BYTE_ORDER_MARK : '';
+  return normalizeText(text).replaceAll('\n', getLineEnding(fileText));
 }

@@ -1,18 +1,11 @@
 import { z } from 'zod';
 
 import { escapeRegExp } from '@/utils/escapeRegExp';
+import { getByteOrderMark, normalizeText } from '@/utils/fileText';
 
 import { ToolError } from '../ToolError';
 import { defineTool } from './AgentTool';
-import {
-  FILE_TIMEOUT_MS,
-  getByteOrderMark,
-  matchLineEndings,
-  normalizeText,
-  pathSchema,
-  resolveExistingFile,
-  resolveFile,
-} from './textFiles';
+import { FILE_TIMEOUT_MS, matchLineEndings, pathSchema, resolveExistingFile, resolveFile } from './textFiles';
 
 const textSchema = z.string().max(1_000_000);
 
