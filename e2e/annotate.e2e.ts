@@ -5,6 +5,7 @@ import type { Page } from '@playwright/test';
 import { routes } from '@/routes';
 
 import { drawLoop, INCREMENT_BUTTON, saveNote, startAnnotation } from './support/annotate';
+import { pressButton } from './support/buttons';
 import { findMainLineNumber } from './support/preview';
 import { tapCenter } from './support/sketch';
 import { type AppDriver, expect, test } from './support/test';
@@ -12,7 +13,6 @@ import { type AppDriver, expect, test } from './support/test';
 const MARK_COLOR = [216, 27, 74];
 const APP_BACKGROUND_COLOR = [254, 247, 255];
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const findSharedFile = (app: AppDriver) => app.system.eventLog.find((event) => event.kind === 'fileShared');
 
 function countPixels(page: Page, pngBase64: string, color: number[]): Promise<number> {

@@ -16,12 +16,12 @@ import {
 } from '@dev/testing/testBuilds';
 import { createTestProject } from '@dev/testing/testProjects';
 
+import { getButton } from './support/buttons';
 import { getActiveLineNumber } from './support/editor';
 import { type AppDriver, expect, test } from './support/test';
 
 const BUILD_TIMEOUT = { timeout: 120_000 };
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getVisibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 
 async function createFixture(app: AppDriver) {

@@ -12,11 +12,10 @@ import {
 } from '@dev/testing/testPackages';
 import { createTestProject, writeProjectFiles } from '@dev/testing/testProjects';
 
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/test';
 
 const openTab = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
 const confirmDialog = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 

@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 import { routes } from '@/routes';
 import { createProjectWithFiles } from '@dev/testing/testProjects';
 
+import { pressButton } from './support/buttons';
 import {
   getActiveLineNumber,
   getEditorContent,
@@ -26,10 +27,6 @@ async function openFiles(app: AppDriver, files: Record<string, string>) {
   await services.editor.getSession(project).storeTabs();
   await app.open(routes.workspace(project.id));
   return { project, getPath, readText: (relativePath: string) => readFile(getPath(relativePath), 'utf8') };
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function chooseFromMenu(page: Page, name: string): Promise<void> {

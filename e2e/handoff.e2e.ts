@@ -4,10 +4,10 @@ import type { Page } from '@playwright/test';
 
 import { routes } from '@/routes';
 
+import { pressButton } from './support/buttons';
 import { APK_NAME, openFinishedBuild } from './support/handoff';
 import { type AppDriver, expect, test } from './support/test';
 
-const pressButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const listEventKinds = (app: AppDriver) => app.system.eventLog.map(({ kind }) => kind);
 
 async function chooseExplorer(page: Page) {

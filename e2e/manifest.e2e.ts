@@ -6,6 +6,7 @@ import { routes } from '@/routes';
 import { getManifestPath } from '@/services/pubspec/getManifestPath';
 import { createProjectWithFiles } from '@dev/testing/testProjects';
 
+import { getButton } from './support/buttons';
 import { getEditorContent, replaceInEditor } from './support/editor';
 import { type AppDriver, expect, test } from './support/test';
 
@@ -27,7 +28,6 @@ async function openManifest(app: AppDriver, manifest: string, files: Record<stri
 }
 
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function saveManifest(page: Page) {
   await getButton(page, 'Save').click();

@@ -6,10 +6,10 @@ import { routes } from '@/routes';
 import { createJksFile, JKS_PASSWORDS, KEY_REQUEST } from '@/services/signing/__fixtures__/keystores';
 import { createProjectWithFiles } from '@dev/testing/testProjects';
 
+import { getButton } from './support/buttons';
 import { expect, test } from './support/test';
 
 const getField = (page: Page, label: string) => page.getByLabel(label, { exact: true });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function fillKeyForm(page: Page, passwordConfirmation = KEY_REQUEST.password) {
   await getField(page, 'Alias').fill('upload');

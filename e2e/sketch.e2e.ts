@@ -4,6 +4,7 @@ import { routes } from '@/routes';
 import { createTestNode } from '@/services/sketch/__fixtures__/createTestNode';
 import { createProjectWithFiles } from '@dev/testing/testProjects';
 
+import { getButton } from './support/buttons';
 import { dragPointer, getPointIn, getSketchWidget, openSketch, tapCenter } from './support/sketch';
 import { expect, test } from './support/test';
 
@@ -13,8 +14,6 @@ const column = createTestNode('Column', {
   y: 80,
   children: [createTestNode('Text'), createTestNode('TextField')],
 });
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** Creates the prompt and returns the lines under its Scaffold. */
 async function readWidgetTree(page: Page): Promise<string[]> {
