@@ -38,7 +38,7 @@ export async function createServices(platform: Platform): Promise<Services> {
 function connectServices(core: CoreServices) {
   const projects = new ProjectService(core);
   const search = new ProjectSearch(core.platform.fileSystem);
-  const editor = new EditorService({ ...core, projects });
+  const editor = new EditorService(core);
   const analysis = new AnalysisService({ ...core, projects, editor });
   const packages = new PackageService({ ...core, projects, editor });
   const credentials = new CredentialService(core);

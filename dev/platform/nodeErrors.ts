@@ -11,7 +11,7 @@ const PLATFORM_CODES: Partial<Record<string, PlatformErrorCode>> = {
   ERR_ENCODING_INVALID_ENCODED_DATA: 'invalidEncoding',
 };
 
-export function toPlatformError(error: unknown): PlatformError {
+function toPlatformError(error: unknown): PlatformError {
   if (error instanceof PlatformError) return error;
   const { code = '', message } = error as NodeJS.ErrnoException;
   return new PlatformError(PLATFORM_CODES[code] ?? 'unknown', message, { cause: error });

@@ -66,12 +66,16 @@ async function findAndroidToolMismatches(
   ]);
   const rootScripts = [settings, rootScript].filter((script) => script !== null);
   return [
-    ...compare('gradle', wrapper ? findWrapperVersion(wrapper) : undefined, [bundled.gradle]),
-    ...compare('androidGradlePlugin', findVersion(rootScripts, readPluginVersion), [
+    ...findVersionMismatch('gradle', wrapper ? findWrapperVersion(wrapper) : undefined, [bundled.gradle]),
+    ...findVersionMismatch('androidGradlePlugin', findVersion(rootScripts, readPluginVersion), [
       bundled.androidGradlePlugin,
     ]),
-    ...compare('compileSdk', findVersion(appScripts, readCompileSdk), bundled.compileSdks.map(String)),
-    ...compare('ndk', findVersion(appScripts, readNdkVersion), [bundled.ndk]),
+    ...findVersionMismatch(
+      'compileSdk',
+      findVersion(appScripts, readCompileSdk),
+      bundled.compileSdks.map(String),
+    ),
+    ...findVersionMismatch('ndk', findVersion(appScripts, readNdkVersion), [bundled.ndk]),
   ];
 }
 
@@ -94,7 +98,7 @@ function findDartMismatch(
   return [{ tool: 'dart', requiredVersion: sdkConstraint, bundledVersion, location }];
 }
 
-function compare(
+function findVersionMismatch(
   tool: ToolMismatch['tool'],
   requirement: Requirement | undefined,
   bundledVersions: string[],

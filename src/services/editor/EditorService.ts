@@ -2,18 +2,13 @@ import type { LifecycleState } from '@/platform/system';
 
 import type { CoreServices } from '../core/CoreServices';
 import type { Project } from '../projects/Project';
-import type { ProjectService } from '../projects/ProjectService';
 import { EditorSession } from './EditorSession';
-
-interface Dependencies extends CoreServices {
-  projects: ProjectService;
-}
 
 /** The open files of every project. All paths are absolute. */
 export class EditorService {
   private readonly sessions = new Map<string, EditorSession>();
 
-  constructor(private readonly core: Dependencies) {
+  constructor(private readonly core: CoreServices) {
     core.events.subscribe('filesChanged', ({ projectId }) => this.sessions.get(projectId)?.checkFiles());
     core.events.subscribe('projectClosing', ({ projectId }) => this.closeSession(projectId));
     core.platform.appLifecycle.subscribe((state) => {
