@@ -2,7 +2,7 @@ import { isPlatformError } from '@/platform/PlatformError';
 
 import { CommonError } from './AppError';
 
-/** React Native's AbortSignal has no `throwIfAborted`. */
+/** Unlike `throwIfAborted`, this throws an error that `isCancellation` recognizes. */
 export function throwIfCancelled(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new CommonError('cancelled', 'The operation was aborted through its signal');
 }
