@@ -8,6 +8,7 @@ import { Section } from '@/components/molecules/Section';
 import { ComponentList } from '@/components/organisms/settings/ComponentList';
 import { Preferences } from '@/components/organisms/settings/Preferences';
 import { StorageCard } from '@/components/organisms/settings/StorageCard';
+import { LowMemoryBanner } from '@/components/organisms/setup/LowMemoryBanner';
 import { RootScreen } from '@/components/templates/RootScreen';
 import { useServices } from '@/hooks/useServices';
 
@@ -15,7 +16,7 @@ export default function SettingsScreen() {
   const { t } = useTranslation(['settings', 'common']);
   const { appVersion } = useServices().platform.config;
   return (
-    <RootScreen title={t('common:tabs.settings')}>
+    <RootScreen banner={<LowMemoryBanner />} title={t('common:tabs.settings')}>
       <Preferences />
       <Section title={t('components.title')}>
         <ComponentList />

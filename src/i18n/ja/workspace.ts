@@ -14,7 +14,7 @@ export const workspace: Translation<typeof source> = {
   menu: {
     open: 'プロジェクトのメニュー',
     git: 'Git',
-    dependencies: '依存パッケージ',
+    dependencies: '依存関係',
     manifest: 'マニフェスト',
     sketch: '画面スケッチ',
     builds: 'ビルド履歴',
