@@ -79,7 +79,7 @@ test('keeps the same editor and its unsaved text when a phone unfolds', async ({
   await page.setViewportSize(TABLET);
 
   await expect(page.getByRole('button', { name: 'pubspec.yaml', exact: true })).toBeVisible();
-  expect(await editorElement?.evaluate((element) => element.isConnected && element.textContent)).toContain(
+  expect(await editorElement.evaluate((element) => element.isConnected && element.textContent)).toContain(
     'unsavedText',
   );
 });
