@@ -13,8 +13,8 @@ export const handoff = {
   steps: {
     title: 'Finish in your file manager',
     subtitle: 'Pipit never installs apps itself.',
-    systemFiles: { title: '1. Tap the APK in {{directory}}', detail: '{{fileName}}' },
-    viewer: { title: '1. Choose Install in {{appName}}', detail: 'It opens {{fileName}}' },
+    systemFiles: { title: '1. Tap the APK', detail: '{{directory}}/{{fileName}}' },
+    viewer: { title: '1. Choose Install', detail: '{{appName}} opens {{fileName}}' },
     allow: {
       title: '2. Allow the source, if Android asks',
       detail: 'Tap Settings and let {{appName}} install apps. This is needed only once.',
