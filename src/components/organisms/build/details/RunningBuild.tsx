@@ -20,8 +20,6 @@ type Props = { record: BuildRecord; job: BuildJob };
 
 export function RunningBuild({ record, job }: Props) {
   const { t } = useTranslation('build');
-  const finishedStages = useStore(job.store, (state) => state.finishedStages);
-  const currentStage = useStore(job.store, (state) => state.currentStage);
   const isCancelling = useStore(job.store, (state) => state.isCancelling);
 
   return (
@@ -41,10 +39,16 @@ export function RunningBuild({ record, job }: Props) {
       }
     >
       <BuildClock job={job} />
-      <StageList finishedStages={finishedStages} currentStage={currentStage} />
+      <LiveStageList job={job} />
       <LogTail record={record} job={job} />
     </DetailScreen>
   );
+}
+
+function LiveStageList({ job }: Pick<Props, 'job'>) {
+  const finishedStages = useStore(job.store, (state) => state.finishedStages);
+  const currentStage = useStore(job.store, (state) => state.currentStage);
+  return <StageList finishedStages={finishedStages} currentStage={currentStage} />;
 }
 
 function BuildClock({ job }: Pick<Props, 'job'>) {

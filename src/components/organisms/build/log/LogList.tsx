@@ -19,6 +19,7 @@ type Props = {
 
 const CONTEXT_LINE_COUNT = 3;
 const FOLLOW_TOLERANCE_DP = 24;
+const SCROLLING_DRAW_DISTANCE_DP = 250;
 const contentStyle = { paddingVertical: spacing.md };
 
 /** Scrolls to its position when it mounts, so the parent gives it a new key for each jump. */
@@ -49,6 +50,8 @@ export function LogList({ logWindow, data: { lines, position }, searchText, onOp
       data={lines}
       extraData={searchText}
       keyExtractor={({ index }) => String(index)}
+      // While following, a refresh may replace every line, so rows outside the viewport are wasted work.
+      drawDistance={isFollowing ? 0 : SCROLLING_DRAW_DISTANCE_DP}
       initialScrollIndex={isFollowing ? lines.length - 1 : Math.max(0, targetOffset - CONTEXT_LINE_COUNT)}
       maintainVisibleContentPosition={{ disabled: isFollowing }}
       contentContainerStyle={contentStyle}
