@@ -9,6 +9,8 @@ const SWITCH_SCREENS = '\x1b[?1047h\x1b[?1047l';
 /** In screen reader mode xterm lays out every character in a live region, which a flood would stall. */
 const FLOOD_WRITE_LENGTH = 2048;
 const FLOOD_END_DELAY_MS = 1000;
+/** A resize lays out every row again, so it waits until the keyboard or the command field has stopped moving. */
+const RESIZE_DELAY_MS = 80;
 
 interface Listeners {
   onResize: (columnCount: number, rowCount: number) => void;
@@ -26,10 +28,11 @@ export class XtermScreen {
     linkHandler: { activate: () => undefined },
   });
   private readonly fitAddon = new FitAddon();
-  private readonly resizeObserver = new ResizeObserver(() => this.fitToContainer());
+  private readonly resizeObserver = new ResizeObserver(() => this.scheduleFit());
   private readonly disableTouchScrolling: () => void;
   private isScreenReaderEnabled = false;
   private floodTimer: ReturnType<typeof setTimeout> | undefined;
+  private resizeTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly container: HTMLElement,
@@ -75,6 +78,7 @@ export class XtermScreen {
 
   dispose(): void {
     clearTimeout(this.floodTimer);
+    clearTimeout(this.resizeTimer);
     this.disableTouchScrolling();
     this.resizeObserver.disconnect();
     this.terminal.dispose();
@@ -88,6 +92,11 @@ export class XtermScreen {
       () => (options.screenReaderMode = this.isScreenReaderEnabled),
       FLOOD_END_DELAY_MS,
     );
+  }
+
+  private scheduleFit(): void {
+    clearTimeout(this.resizeTimer);
+    this.resizeTimer = setTimeout(() => this.fitToContainer(), RESIZE_DELAY_MS);
   }
 
   /** A hidden pane has no size, and fitting to it would reflow the output to two columns. */
