@@ -1,6 +1,7 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { queryOptions, useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import type { GitChanges } from '@/services/git/GitChanges';
 import type { DiffSource } from '@/services/git/GitDiffs';
 import { COMMIT_PAGE_SIZE } from '@/services/git/GitHistory';
 import type { FileChange } from '@/services/git/parseGitStatus';
@@ -8,14 +9,24 @@ import type { Project } from '@/services/projects/Project';
 
 import { useServices } from './useServices';
 
-export function useGitStatus(project: Project) {
-  const { changes } = useServices().git;
-  return useQuery({
+function createStatusQuery(changes: GitChanges, project: Project) {
+  return queryOptions({
     queryKey: ['git', project.id, 'status'],
     queryFn: () => changes.getStatus(project),
     // Comparing thousands of entries with the previous ones costs more than rendering the visible rows.
     structuralSharing: false,
   });
+}
+
+export function useGitStatus(project: Project) {
+  return useQuery(createStatusQuery(useServices().git.changes, project));
+}
+
+/** For a control that opens the Git screen, so that git runs while the screen mounts. */
+export function usePrefetchGitStatus(project: Project): () => void {
+  const { changes } = useServices().git;
+  const queryClient = useQueryClient();
+  return () => void queryClient.prefetchQuery(createStatusQuery(changes, project));
 }
 
 /** Line counts by path. They take longer than the status, so the list does not wait for them. */

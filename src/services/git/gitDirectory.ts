@@ -22,7 +22,9 @@ async function findGitDirectory(fileSystem: FileSystem, rootDirectory: string): 
   const stat = await fileSystem.getStat(path);
   if (stat?.kind !== 'file') return stat && path;
   const [, linkedPath] = /^gitdir: (.+)/.exec(await fileSystem.readText(path)) ?? [];
-  return linkedPath === undefined ? null : resolve(rootDirectory, linkedPath);
+  if (linkedPath === undefined) return null;
+  const linkedDirectory = resolve(rootDirectory, linkedPath);
+  return (await fileSystem.getStat(linkedDirectory)) && linkedDirectory;
 }
 
 /** The branch's name, or a short hash when HEAD is detached. Null outside a repository. */
@@ -38,7 +40,7 @@ export async function readOperation(
   rootDirectory: string,
 ): Promise<Operation | null> {
   const gitDirectory = await findGitDirectory(fileSystem, rootDirectory);
-  if (gitDirectory === null || (await fileSystem.getStat(gitDirectory)) === null) return null;
+  if (gitDirectory === null) return null;
   const names = new Set((await fileSystem.listDirectory(gitDirectory)).map(({ name }) => name));
   return OPERATION_MARKERS.find(([marker]) => names.has(marker))?.[1] ?? null;
 }

@@ -44,7 +44,9 @@ export function ChangesTab({ project, status, lineStats }: Props) {
       <FileRow
         file={file}
         lineStats={lineStats?.[area].get(file.path)}
-        onPress={() => router.navigate(gitRoutes.diff(project.id, { source: area, file }))}
+        onPress={() =>
+          router.navigate(gitRoutes.diff(project.id, { source: area, file }), { inTransition: true })
+        }
         onLongPress={() => openActionMenu(file.path, actions)}
         // The key keeps a recycled row from inheriting another file's busy state.
         trailing={

@@ -1,5 +1,5 @@
 import NotepadText from 'lucide-react-native/icons/notepad-text';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
@@ -26,7 +26,7 @@ const maxSubjectLength = 500;
 const paragraphBreak = '\n\n';
 
 /** The message field and the Commit button, which stay above the keyboard. The message is kept as a draft. */
-export function CommitBar({ project, stagedCount }: Props) {
+export const CommitBar = memo(function CommitBar({ project, stagedCount }: Props) {
   const { changes } = useServices().git;
   const { t } = useTranslation('git');
   const styles = useStyles();
@@ -98,6 +98,6 @@ export function CommitBar({ project, stagedCount }: Props) {
       </ActionBar>
     </KeyboardStickyView>
   );
-}
+});
 
 const useStyles = createStyles(({ spacing }) => ({ form: { flex: 1, gap: spacing.sm } }));

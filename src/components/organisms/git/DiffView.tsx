@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import Binary from 'lucide-react-native/icons/binary';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,9 +15,15 @@ import { termIcons } from './terms';
 
 type Props = { file: FileChange; diff: FileDiff };
 
+/** FlashList measures its first viewport in one task, so the remaining lines follow in a later render. */
+const FIRST_RENDER_LINE_COUNT = 4;
+/** FlashList's default on Android, which is half of its default in a browser. */
+const DRAW_DISTANCE_DP = 250;
+
 export function DiffView({ file, diff: { lines, isBinary, isTruncated, maxLineNumber } }: Props) {
   const { t } = useTranslation('git');
   const styles = useStyles();
+  const renderedLines = useDeferredValue(lines, lines.slice(0, FIRST_RENDER_LINE_COUNT));
   const digitCount = String(maxLineNumber).length;
 
   if (isBinary)
@@ -30,7 +37,8 @@ export function DiffView({ file, diff: { lines, isBinary, isTruncated, maxLineNu
   return (
     <FlashList
       tabIndex={0}
-      data={lines}
+      data={renderedLines}
+      drawDistance={DRAW_DISTANCE_DP}
       renderItem={({ item }) => <DiffLineRow line={item} digitCount={digitCount} />}
       getItemType={({ kind }) => (kind === 'hunk' ? 'hunk' : 'line')}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { BranchLabel } from '@/components/organisms/projects/BranchLabel';
+import { usePrefetchGitStatus } from '@/hooks/useGit';
 import { useServices } from '@/hooks/useServices';
 import { PressableScale } from '@/motion/PressableScale';
 import { routes } from '@/routes';
@@ -13,10 +14,16 @@ type Props = { project: Project };
 export function BranchButton({ project }: Props) {
   const { t } = useTranslation('workspace');
   const { git } = useServices();
+  const prefetchGitStatus = usePrefetchGitStatus(project);
   const { data: summary } = useQuery({
     queryKey: ['git', 'summary', project.rootDirectory],
     queryFn: () => git.getSummary(project),
   });
+
+  function openGitScreen(): void {
+    prefetchGitStatus();
+    router.navigate(routes.projectPage(project.id, 'git'));
+  }
 
   function describeSummary(): string {
     if (summary === undefined) return t('menu.git');
@@ -29,7 +36,7 @@ export function BranchButton({ project }: Props) {
     <PressableScale
       aria-label={t('branch.open', { summary: describeSummary() })}
       hitSlop={{ top: 22, bottom: 10 }}
-      onPress={() => router.navigate(routes.projectPage(project.id, 'git'))}
+      onPress={openGitScreen}
       style={{ alignSelf: 'flex-start', maxWidth: '100%' }}
     >
       <BranchLabel text={describeSummary()} />
