@@ -26,7 +26,8 @@ export function useGitStatus(project: Project) {
 export function usePrefetchGitStatus(project: Project): () => void {
   const { changes } = useServices().git;
   const queryClient = useQueryClient();
-  return () => void queryClient.prefetchQuery(createStatusQuery(changes, project));
+  // The screen shows a failure, through `useGitStatus`.
+  return () => void Promise.allSettled([queryClient.query(createStatusQuery(changes, project))]);
 }
 
 /** Line counts by path. They take longer than the status, so the list does not wait for them. */
