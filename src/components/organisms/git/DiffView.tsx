@@ -17,8 +17,6 @@ type Props = { file: FileChange; diff: FileDiff };
 
 /** FlashList measures its first viewport in one task, so the remaining lines follow in a later render. */
 const FIRST_RENDER_LINE_COUNT = 4;
-/** FlashList's default on Android, which is half of its default in a browser. */
-const DRAW_DISTANCE_DP = 250;
 
 export function DiffView({ file, diff: { lines, isBinary, isTruncated, maxLineNumber } }: Props) {
   const { t } = useTranslation('git');
@@ -38,7 +36,6 @@ export function DiffView({ file, diff: { lines, isBinary, isTruncated, maxLineNu
     <FlashList
       tabIndex={0}
       data={renderedLines}
-      drawDistance={DRAW_DISTANCE_DP}
       renderItem={({ item }) => <DiffLineRow line={item} digitCount={digitCount} />}
       getItemType={({ kind }) => (kind === 'hunk' ? 'hunk' : 'line')}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -22,7 +22,8 @@ export function BranchButton({ project }: Props) {
 
   function openGitScreen(): void {
     prefetchGitStatus();
-    router.navigate(routes.projectPage(project.id, 'git'));
+    // A transition yields while it renders, so git's output is read in the meantime.
+    router.navigate(routes.projectPage(project.id, 'git'), { inTransition: true });
   }
 
   function describeSummary(): string {
