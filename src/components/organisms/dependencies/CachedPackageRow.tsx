@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/molecules/Row';
@@ -14,9 +15,13 @@ import { roleIcons } from './roleIcons';
 
 const MAX_LISTED_PROJECT_COUNT = 2;
 
-type Props = { cached: CachedPackage; measurement: PackageMeasurement | undefined; onPress: () => void };
+type Props = {
+  cached: CachedPackage;
+  measurement: PackageMeasurement | undefined;
+  onOpen: (cached: CachedPackage) => void;
+};
 
-export function CachedPackageRow({ cached, measurement, onPress }: Props) {
+export const CachedPackageRow = memo(function CachedPackageRow({ cached, measurement, onOpen }: Props) {
   const { t } = useTranslation('dependencies');
   const { name, version, uses, isProtected } = cached;
   const role = measurement && getPackageRole(cached, measurement);
@@ -34,7 +39,7 @@ export function CachedPackageRow({ cached, measurement, onPress }: Props) {
       subtitle={role ? `${t(`roles.${role}`)} · ${describeUses()}` : describeUses()}
       numberOfLines={2}
       value={measurement && formatBytes(measurement.sizeBytes)}
-      onPress={onPress}
+      onPress={() => onOpen(cached)}
     />
   );
-}
+});

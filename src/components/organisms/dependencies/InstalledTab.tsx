@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,7 +32,9 @@ export function InstalledTab({ project, actions }: Props) {
 
   const cachedPackages = query.data ?? [];
   const isMeasuring = cachedPackages.some(({ cacheId }) => !measurements.has(cacheId));
-  const visiblePackages = cachedPackages.filter((cached) => {
+  // The rows follow the header in an interruptible render.
+  const listedPackages = useDeferredValue(query.data);
+  const visiblePackages = (listedPackages ?? []).filter((cached) => {
     const measurement = measurements.get(cached.cacheId);
     return roleFilter === 'all' || (measurement && getPackageRole(cached, measurement) === roleFilter);
   });
@@ -63,14 +65,16 @@ export function InstalledTab({ project, actions }: Props) {
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          query.isSuccess ? <Notice message={t(isMeasuring ? 'cache.measuring' : 'cache.emptyRole')} /> : null
+          query.isSuccess && listedPackages ? (
+            <Notice message={t(isMeasuring ? 'cache.measuring' : 'cache.emptyRole')} />
+          ) : null
         }
         renderItem={({ item, index }) => (
           <RowGroupItem isFirst={index === 0} isLast={index === visiblePackages.length - 1}>
             <CachedPackageRow
               cached={item}
               measurement={measurements.get(item.cacheId)}
-              onPress={() => setOpenPackage(item)}
+              onOpen={setOpenPackage}
             />
           </RowGroupItem>
         )}
