@@ -91,6 +91,8 @@ test('remembers a dragged pane width after a restart', async ({ app, page }) => 
   await splitter.hover();
   await page.mouse.down();
   await page.mouse.move(360, 400, { steps: 10 });
+  // In a browser, Gesture Handler skips the move that leaves its view, so the drag ends with one more.
+  await page.mouse.move(360, 401);
   await page.mouse.up();
   await expect(splitter).toHaveAttribute('aria-valuenow', '360');
 
