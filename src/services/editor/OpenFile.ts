@@ -74,6 +74,7 @@ export class OpenFile {
   async overwriteDisk(): Promise<boolean> {
     const { buffer } = this;
     if (!buffer) return false;
+    const { text } = buffer;
     const fileText = buffer.getFileText();
     try {
       await this.fileSystem.writeText(this.path, fileText);
@@ -81,7 +82,9 @@ export class OpenFile {
       this.saveError = error;
       throw error;
     }
-    this.markSynchronized(fileText);
+    // Not `markSynchronized`: parsing the text again would delay the hot reload.
+    buffer.markSaved(text, fileText);
+    this.clearProblems();
     return true;
   }
 
@@ -111,6 +114,10 @@ export class OpenFile {
 
   private markSynchronized(diskText: string): void {
     this.buffer?.setDiskText(diskText);
+    this.clearProblems();
+  }
+
+  private clearProblems(): void {
     this.conflict = null;
     this.saveError = null;
   }

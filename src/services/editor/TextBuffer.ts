@@ -91,6 +91,12 @@ export class TextBuffer {
     if (isCursorReplaced) this.moveCursor(cursorLine);
   }
 
+  /** Records that `text`, an earlier or the current value of this buffer, was written as `diskText`. */
+  markSaved(text: Text, diskText: string): void {
+    this.savedText = text;
+    this.diskText = diskText;
+  }
+
   /** Records that the file now holds `diskText`. */
   setDiskText(diskText: string): void {
     const { text, format } = parseFileText(diskText);
